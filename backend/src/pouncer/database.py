@@ -1,0 +1,65 @@
+from contextlib import AbstractAsyncContextManager
+from datetime import UTC, datetime
+from functools import partial
+
+import asyncpg
+from sqlalchemy import exc
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from pouncer.config import DatabaseSettings
+
+# The app abandons a request after 10 s, so each timeout must produce a 503 before that.
+CONNECT_TIMEOUT_SECONDS = 2
+QUERY_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 5
+
+# OSError covers refused connections and timeouts.
+OUTAGE_EXCEPTIONS = (OSError, asyncpg.PostgresError, exc.DBAPIError, exc.TimeoutError)
+
+
+def get_utc_now() -> datetime:
+    return datetime.now(UTC)
+
+
+class Database:
+    """A connection pool that hands out short-lived sessions.
+
+    A session spans only its queries, not the request: password hashing, uploads and WebSockets
+    must not hold a connection.
+    """
+
+    def __init__(
+        self, settings: DatabaseSettings, query_timeout: float | None = QUERY_TIMEOUT_SECONDS
+    ) -> None:
+        self.engine = create_async_engine(
+            "postgresql+asyncpg://",
+            # asyncpg parses the URL, because SQLAlchemy rejects libpq options such as sslmode.
+            async_creator=partial(
+                asyncpg.connect,
+                settings.database_url,
+                timeout=CONNECT_TIMEOUT_SECONDS,
+                command_timeout=query_timeout,
+            ),
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            pool_timeout=POOL_TIMEOUT_SECONDS,
+            hide_parameters=True,
+        )
+        self._transaction_sessions = async_sessionmaker(
+            self.engine, class_=AsyncSession, expire_on_commit=False
+        )
+        self._read_sessions = async_sessionmaker(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT"), class_=AsyncSession
+        )
+
+    def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """Return a session that commits on exit, or rolls back on an exception."""
+        return self._transaction_sessions.begin()
+
+    def open_read_session(self) -> AsyncSession:
+        """Return a session without the BEGIN and ROLLBACK round trips."""
+        return self._read_sessions()
+
+    async def aclose(self) -> None:
+        await self.engine.dispose()

@@ -1,0 +1,111 @@
+"""Fans events out through one Redis channel to the WebSockets of every server process."""
+
+import asyncio
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from pydantic import BaseModel
+from redis import RedisError
+from redis.asyncio import Redis
+
+from pouncer.events.schemas import EventType
+
+logger = logging.getLogger(__name__)
+
+RECONNECT_DELAY_SECONDS = 1
+SUBSCRIBE_TIMEOUT_SECONDS = 2
+
+
+class ChannelMessage(BaseModel):
+    type: EventType
+    account_id: UUID
+    auth_session_ids: list[UUID] | None
+
+
+@dataclass(eq=False)
+class Subscription:
+    """The events of one WebSocket. None in the queue means that delivery has stopped."""
+
+    auth_session_id: UUID
+    queue: asyncio.Queue[EventType | None] = field(default_factory=asyncio.Queue)
+
+
+class EventHub:
+    def __init__(self, redis: Redis, channel: str) -> None:
+        self._redis = redis
+        self._channel = channel
+        self._subscriptions: dict[UUID, set[Subscription]] = {}
+        self._is_listening = asyncio.Event()
+        self._listener = asyncio.create_task(self._listen_forever())
+
+    async def publish(
+        self, event_type: EventType, account_id: UUID, auth_session_ids: list[UUID] | None = None
+    ) -> None:
+        """Notify the account's phones, or only those in `auth_session_ids`.
+
+        An event is a hint, so a Redis outage drops it without failing the request.
+        """
+        message = ChannelMessage(
+            type=event_type, account_id=account_id, auth_session_ids=auth_session_ids
+        )
+        try:
+            await self._redis.publish(self._channel, message.model_dump_json())
+        except RedisError as error:
+            logger.warning("Event %s not published, Redis is unavailable: %r", event_type, error)
+
+    @asynccontextmanager
+    async def subscribe(
+        self, account_id: UUID, auth_session_id: UUID
+    ) -> AsyncIterator[Subscription]:
+        """Raise `TimeoutError` if this process is not connected to the Redis channel."""
+        async with asyncio.timeout(SUBSCRIBE_TIMEOUT_SECONDS):
+            await self._is_listening.wait()
+        subscription = Subscription(auth_session_id)
+        account_subscriptions = self._subscriptions.setdefault(account_id, set())
+        account_subscriptions.add(subscription)
+        try:
+            yield subscription
+        finally:
+            account_subscriptions.remove(subscription)
+            if not account_subscriptions:
+                del self._subscriptions[account_id]
+
+    async def aclose(self) -> None:
+        self._listener.cancel()
+        with suppress(asyncio.CancelledError):
+            await self._listener
+
+    async def _listen_forever(self) -> None:
+        while True:
+            try:
+                await self._listen()
+            except RedisError as error:
+                if self._is_listening.is_set():
+                    logger.warning("Live updates stopped, Redis is unavailable: %r", error)
+                self._stop_subscriptions()
+                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+    async def _listen(self) -> None:
+        async with self._redis.pubsub() as pubsub:
+            await pubsub.subscribe(self._channel)
+            async for message in pubsub.listen():
+                if message["type"] == "subscribe":
+                    self._is_listening.set()
+                elif message["type"] == "message":
+                    self._dispatch(ChannelMessage.model_validate_json(message["data"]))
+
+    def _dispatch(self, message: ChannelMessage) -> None:
+        recipient_ids = message.auth_session_ids
+        for subscription in self._subscriptions.get(message.account_id, ()):
+            if recipient_ids is None or subscription.auth_session_id in recipient_ids:
+                subscription.queue.put_nowait(message.type)
+
+    def _stop_subscriptions(self) -> None:
+        """End every subscription, so that its phone reconnects and reads what it missed."""
+        self._is_listening.clear()
+        for account_subscriptions in self._subscriptions.values():
+            for subscription in account_subscriptions:
+                subscription.queue.put_nowait(None)
