@@ -1,4 +1,3 @@
-
 import type { Intensity, Timestamp } from '@/lib/models';
 import type { PlayOutcome } from '@/lib/robot';
 import { PROTOCOL_VERSION } from '@/services/robot/protocol/layouts';

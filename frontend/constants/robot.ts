@@ -19,4 +19,5 @@ export const RECONNECT_MAX_DELAY_MS = 5_000;
 export const PLAY_INTERRUPTION_TIMEOUT_MS = 60_000;
 /** After launch or foreground, no play session is interrupted for this long. */
 export const RECONNECT_GRACE_PERIOD_MS = 5_000;
+export const PLAY_TIMEOUT_CHECK_INTERVAL_MS = 1_000;
 export const STOP_AND_RECONCILE_TIMEOUT_MS = 5_000;

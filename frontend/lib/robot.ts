@@ -1,7 +1,6 @@
-import type { PlayCounters } from './models';
+import type { PlayCounters, Robot } from './models';
 
 import { DRIVE_MIN_BATTERY_PCT, PLAY_MIN_BATTERY_PCT } from '@/constants/limits';
-
 
 // The index of each value in these two lists is its value on the wire.
 export const ROBOT_ACTIVITIES = ['idle', 'playing', 'driving', 'error'] as const;
@@ -32,6 +31,11 @@ export interface Telemetry extends PlayProgress {
 export interface PlaySummary extends PlayProgress {
   outcome: PlayOutcome;
 }
+
+export type RobotIdentity = Pick<Robot, 'serialNumber' | 'deviceId' | 'firmware'>;
+
+/** What a connection reveals about a robot. */
+export type RobotObservation = RobotIdentity & Pick<Robot, 'lastBatteryPct' | 'lastSeenAt'>;
 
 export type DisconnectReason =
   | 'notPaired'

@@ -32,11 +32,13 @@ export const CREATE_PLAY_HISTORY = `
     last_telemetry_at INTEGER NOT NULL,
     state TEXT NOT NULL,
     interruption_reason TEXT,
-    is_stop_pending INTEGER NOT NULL
+    is_stop_pending INTEGER NOT NULL,
+    -- Set on leaving the interrupted state. The entry then exists, unless the user deleted it.
+    was_interrupted INTEGER NOT NULL DEFAULT 0
   ) STRICT;
   CREATE INDEX play_sessions_by_user ON play_sessions (user_id, start_date, started_at, id);
   CREATE INDEX play_sessions_by_pet ON play_sessions (pet_id, start_date, started_at, id);
-  CREATE INDEX play_sessions_unresolved ON play_sessions (robot_id)
+  CREATE INDEX play_sessions_unresolved ON play_sessions (user_id, started_at)
     WHERE state IN ('starting', 'running', 'dropped') OR interruption_reason = 'linkLost';
 
   -- An entry's user, pet and date are those of its play session.

@@ -15,7 +15,6 @@ import {
 import type { Intensity } from '@/lib/models';
 import type { PlayProgress, PlaySummary, Telemetry } from '@/lib/robot';
 
-
 export type Command =
   | { name: 'startPlay'; playId: number; intensity: Intensity; durationSec: number }
   | { name: 'stopPlay' | 'getSummary'; playId: number };

@@ -3,7 +3,6 @@ import { U16, U32, U8 } from './fields';
 import { INTENSITIES } from '@/lib/models';
 import { PLAY_OUTCOMES, ROBOT_ACTIVITIES } from '@/lib/robot';
 
-
 export const PROTOCOL_VERSION = 1;
 
 export const OPCODES = { startPlay: 1, stopPlay: 2, getSummary: 3 };
