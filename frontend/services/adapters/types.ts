@@ -86,6 +86,7 @@ export interface Adapters {
   apiUrl: string;
   /** The URI to which social sign-in returns. The server must allow-list it. */
   authRedirectUri: string;
+  fetch(request: Request): Promise<Response>;
   openDatabase(): Promise<SqlConnection>;
   bluetooth: BluetoothAdapter;
   secureStorage: SecureStorage;

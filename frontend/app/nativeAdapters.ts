@@ -1,0 +1,37 @@
+import { Camera } from 'expo-camera';
+import { openSettings } from 'expo-linking';
+
+import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
+import { createNativeBluetooth } from '@/services/adapters/native/bluetooth';
+import { openDeviceDatabase } from '@/services/adapters/native/database';
+import { nativeSharing, pickNativeDocument } from '@/services/adapters/native/documents';
+import { nativeFiles } from '@/services/adapters/native/files';
+import { triggerNativeHaptic } from '@/services/adapters/native/haptics';
+import { createNativeNetwork } from '@/services/adapters/native/network';
+import { createPermission } from '@/services/adapters/native/permission';
+import { nativePhotoLibrary } from '@/services/adapters/native/photoLibrary';
+import { nativeSecureStorage } from '@/services/adapters/native/secureStorage';
+import type { Adapters } from '@/services/adapters/types';
+
+export function createNativeAdapters(apiUrl: string): Adapters {
+  return {
+    apiUrl,
+    authRedirectUri: 'pouncer://auth/callback',
+    fetch: (request) => fetch(request),
+    openDatabase: openDeviceDatabase,
+    bluetooth: createNativeBluetooth(),
+    secureStorage: nativeSecureStorage,
+    files: nativeFiles,
+    photoLibrary: nativePhotoLibrary,
+    sharing: nativeSharing,
+    network: createNativeNetwork(),
+    cameraPermission: createPermission(
+      Camera.getCameraPermissionsAsync,
+      Camera.requestCameraPermissionsAsync,
+    ),
+    pickDocument: pickNativeDocument,
+    triggerHaptic: triggerNativeHaptic,
+    openSystemSettings: openSettings,
+    DatePicker: NativeDatePicker,
+  };
+}
