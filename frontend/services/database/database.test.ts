@@ -2,7 +2,6 @@ import { createSqlJsConnection } from '@dev/testing/sqlJsConnection';
 
 import { createDatabase } from './database';
 
-
 const insertUser = (id) => (sql) => sql.runAsync('INSERT INTO users VALUES (?)', [id]);
 const selectUsers = (sql) => sql.getAllAsync('SELECT id FROM users', []);
 

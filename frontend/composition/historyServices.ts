@@ -1,0 +1,7 @@
+import type { UserScope } from './userScope';
+
+export type HistoryServices = object;
+
+export function createHistoryServices(_scope: UserScope): HistoryServices {
+  return {};
+}
