@@ -20,6 +20,7 @@ function createProject(platform) {
       '^@dev/(.*)$': '<rootDir>/dev/$1',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
@@ -27,4 +28,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')] };
+// The first render in a file loads the whole app, which takes longer than the default 5 s.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [createProject('ios'), createProject('android')],
+};

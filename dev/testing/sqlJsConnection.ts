@@ -1,7 +1,6 @@
 import type { SqlConnection, SqlParameters } from '@/services/adapters/types';
 import initSqlJs from 'sql.js';
 
-
 /** Returns an empty in-memory SQLite database with expo-sqlite's async interface. */
 export async function createSqlJsConnection(): Promise<SqlConnection> {
   const { Database } = await initSqlJs();

@@ -1,4 +1,3 @@
-
 import type { Pet } from '@/lib/models';
 import { createDatabase, type Database } from '@/services/database/database';
 import { insertUser } from '@/services/database/userRepository';
