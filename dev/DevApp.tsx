@@ -1,9 +1,9 @@
+import { App } from '@/app/App';
+import { runInBackground } from '@/services/logger';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { loadEnvironment, type DevEnvironment } from './environment';
 
-import { App } from '@/app/App';
-import { runInBackground } from '@/services/logger';
 
 declare global {
   /** The stand-ins, for the browser's console and for the browser tests. */

@@ -1,3 +1,6 @@
+import { getApiUrl } from '@/constants/environment';
+import type { Adapters } from '@/services/adapters/types';
+import { runInBackground } from '@/services/logger';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
@@ -11,9 +14,6 @@ import {
 import { createBrowserAdapters } from './standIns/browser/adapters';
 import { createDeviceStore, type DeviceState, type DeviceStore } from './standIns/device';
 
-import { getApiUrl } from '@/constants/environment';
-import type { Adapters } from '@/services/adapters/types';
-import { runInBackground } from '@/services/logger';
 
 const STORAGE_KEY = 'dev/environment';
 

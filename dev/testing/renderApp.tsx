@@ -1,6 +1,6 @@
+import { App } from '@/app/App';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { App } from '@/app/App';
 
 const SETTLE_DURATION_MS = 50;
 

@@ -1,4 +1,3 @@
-import { createSqlJsConnection } from './sqlJsConnection';
 
 import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
 import { createApiClient, sendRequest } from '@/services/api/client';
@@ -6,13 +5,16 @@ import { saveAuthState } from '@/services/auth/authStorage';
 import { createDatabase } from '@/services/database/database';
 import { createPetRepository } from '@/services/database/petRepository';
 import { insertUser } from '@/services/database/userRepository';
+
+import { createSqlJsConnection } from './sqlJsConnection';
+import { buildPet } from './testDatabase';
+
 import { createSimulatedRobot } from '@dev/robot/simulatedRobot';
 import { createStandInBluetooth } from '@dev/robot/standInBluetooth';
 import { createStandInApi } from '@dev/servers/standInApi';
 import { createDeviceAdapters, createDeviceStore } from '@dev/standIns/device';
 import { MemoryFiles } from '@dev/standIns/memoryFiles';
 
-import { buildPet } from './testDatabase';
 
 function createMemorySecureStorage() {
   const items = new Map();

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import type { DatePickerProps } from '@/services/adapters/types';
+import { useState, type ReactElement } from 'react';
 
 export function BrowserDatePicker({
   title,

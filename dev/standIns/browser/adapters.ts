@@ -1,10 +1,11 @@
+import { openDeviceDatabase } from '@/services/adapters/native/database';
+import type { Adapters, PickedDocument, SecureStorage } from '@/services/adapters/types';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { BrowserDatePicker } from './DatePicker';
 import { loadBrowserFiles } from './files';
 
-import { openDeviceDatabase } from '@/services/adapters/native/database';
-import type { Adapters, PickedDocument, SecureStorage } from '@/services/adapters/types';
+
 import { createDeviceAdapters, type DeviceStore } from '@dev/standIns/device';
 
 const secureStorage: SecureStorage = {

@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import type { RootRoutes } from './routes';
 
 import { SignInAgainScreen } from '@/app/auth/SignInAgainScreen';
 import { BackupScreen } from '@/app/backup/BackupScreen';

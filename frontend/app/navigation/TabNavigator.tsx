@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import type { TabRoutes } from './routes';
 
 import { DiaryScreen } from '@/app/diary/DiaryScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';

@@ -6,12 +6,12 @@ import { PetFields } from './PetFields';
 import { usePetForm } from './usePetForm';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
+import { UnsavedChangesDialog } from '@/components/UnsavedChangesDialog';
 import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SelectField } from '@/components/ui/SelectField';
-import { UnsavedChangesDialog } from '@/components/UnsavedChangesDialog';
 import { DAILY_GOAL_OPTIONS_MIN } from '@/constants/limits';
 import { usePet } from '@/hooks/usePets';
 

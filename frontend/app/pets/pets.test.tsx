@@ -1,8 +1,8 @@
+import { enterText, launchApp, pressButton } from '@dev/testing/renderApp';
+import { createSignedInPhone } from '@dev/testing/testPhone';
 import { screen } from '@testing-library/react-native';
 
 import { createPetRepository } from '@/services/database/petRepository';
-import { enterText, launchApp, pressButton } from '@dev/testing/renderApp';
-import { createSignedInPhone } from '@dev/testing/testPhone';
 
 const listPets = (phone) => createPetRepository(phone.database, phone.userId).listPets();
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
-import type { Option } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { Option } from './option';
 
 import { SPACING } from '@/constants/theme';
 

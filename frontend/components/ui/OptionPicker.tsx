@@ -4,8 +4,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
-import type { Option } from './option';
 import { Touchable } from './Touchable';
+import type { Option } from './option';
 
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Option } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { Option } from './option';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { Field, InputBox } from './Field';
 import { Icon } from './Icon';
-import type { Option } from './option';
 import { OptionPicker } from './OptionPicker';
 import { Text } from './Text';
+import type { Option } from './option';
 
 interface Props<Value> {
   label: string;
