@@ -1,7 +1,16 @@
 import type { UserScope } from './userScope';
 
-export type HistoryServices = object;
+import { createDiaryRepository, type DiaryRepository } from '@/services/database/diaryRepository';
+import { createStatsRepository, type StatsRepository } from '@/services/database/statsRepository';
 
-export function createHistoryServices(_scope: UserScope): HistoryServices {
-  return {};
+export interface HistoryServices {
+  diary: DiaryRepository;
+  stats: StatsRepository;
+}
+
+export function createHistoryServices({ database, userId }: UserScope): HistoryServices {
+  return {
+    diary: createDiaryRepository(database, userId),
+    stats: createStatsRepository(database, userId),
+  };
 }
