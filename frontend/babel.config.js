@@ -1,0 +1,7 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: {
+    // Leaves the unused Paper components out of the bundle.
+    production: { plugins: ['react-native-paper/babel'] },
+  },
+};
