@@ -11,14 +11,6 @@ const USAGE_DESCRIPTIONS = {
   savePhotos: 'Pouncer saves the photos you take to your photo library.',
 };
 
-// Expo sets NODE_ENV to production when it bundles a release, with `expo export` or natively.
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (process.env.NODE_ENV === 'production' && !(apiUrl?.startsWith('https://') && URL.canParse(apiUrl))) {
-  throw new Error(`EXPO_PUBLIC_API_URL must be an https URL in a release build, got ${apiUrl}`);
-}
-
-// Cleartext HTTP needs no setting: Expo's Android template allows it in debug builds only, and its
-// iOS template for local network addresses only.
 const config: ExpoConfig = {
   name: 'Pouncer',
   slug: 'pouncer',
@@ -31,6 +23,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Cleartext HTTP reaches only a development server on the local network. On Android, Expo's
+      // template allows it in debug builds only.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -84,4 +81,15 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+function assertHttpsApiUrl(): void {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be an https URL in a release build, got "${apiUrl}"`);
+  }
+}
+
+// The check is inside the function because Expo loads this module before it sets NODE_ENV.
+export default function getConfig(): ExpoConfig {
+  if (process.env.NODE_ENV === 'production') assertHttpsApiUrl();
+  return config;
+}

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import {
   AndroidConfig,
   withAndroidManifest,
@@ -5,7 +7,6 @@ import {
   XML,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import path from 'node:path';
 
 /**
  * Android backs up only what is listed. That leaves out the auth token (shared preferences), which
