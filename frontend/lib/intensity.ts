@@ -1,0 +1,7 @@
+import type { Intensity } from './models';
+
+export const INTENSITY_LABELS: Record<Intensity, string> = {
+  gentle: 'Gentle',
+  normal: 'Normal',
+  active: 'Active',
+};
