@@ -1,0 +1,83 @@
+import { Semaphore } from 'async-mutex';
+
+import type { SyncFiles } from './disposalGuards';
+import type { PhotoApi } from './photoApi';
+import { getPhotoPath } from './photoPaths';
+
+import type { PhotoFile, PhotoVariant } from '@/lib/photos';
+import { ApiError } from '@/services/api/client';
+import type { PhotoRepository } from '@/services/database/photoRepository';
+
+const MAX_CONCURRENT_DOWNLOADS = 4;
+
+/**
+ * Returns the photo's file, and downloads it if it is not on the phone. A stored original also
+ * serves as the thumbnail. An abort of `signal` cancels a download that has not started.
+ */
+export type LoadPhotoFile = (
+  photoId: string,
+  variant: PhotoVariant,
+  signal?: AbortSignal,
+) => Promise<PhotoFile>;
+
+interface Dependencies {
+  userId: string;
+  repository: PhotoRepository;
+  api: PhotoApi;
+  files: SyncFiles;
+  isServerAvailable(): boolean;
+}
+
+export function createPhotoFileLoader({
+  userId,
+  repository,
+  api,
+  files,
+  isServerAvailable,
+}: Dependencies): LoadPhotoFile {
+  // One limit per variant, so that the viewer never waits behind the grid.
+  const semaphores = {
+    thumbnail: new Semaphore(MAX_CONCURRENT_DOWNLOADS),
+    original: new Semaphore(MAX_CONCURRENT_DOWNLOADS),
+  };
+
+  async function downloadFile(photoId: string, variant: PhotoVariant): Promise<PhotoFile> {
+    const path = getPhotoPath(userId, photoId, variant);
+    try {
+      await files.writeBytes(path, await api.downloadPhoto(photoId, variant));
+    } catch (error) {
+      if (error instanceof ApiError) {
+        return { status: error.code === 'not_found' ? 'lost' : 'unreachable' };
+      }
+      // A full disk can leave a partial file.
+      await files.deleteFile(path);
+      throw error;
+    }
+
+    if (!(await repository.getPhoto(photoId))) {
+      await files.deleteFile(path);
+      return { status: 'lost' };
+    }
+    if (variant === 'original') await repository.setLocalPath(photoId, path);
+    return { status: 'stored', path };
+  }
+
+  return async (photoId, variant, signal) => {
+    const thumbnailPath = getPhotoPath(userId, photoId, 'thumbnail');
+    if (variant === 'thumbnail' && (await files.hasFile(thumbnailPath))) {
+      return { status: 'stored', path: thumbnailPath };
+    }
+
+    const photo = await repository.getPhoto(photoId);
+    if (photo?.localPath && (await files.hasFile(photo.localPath))) {
+      return { status: 'stored', path: photo.localPath };
+    }
+    if (!photo?.remoteUrl) return { status: 'lost' };
+
+    return semaphores[variant].runExclusive<PhotoFile>(() =>
+      isServerAvailable() && !signal?.aborted
+        ? downloadFile(photoId, variant)
+        : { status: 'unreachable' },
+    );
+  };
+}

@@ -1,0 +1,66 @@
+import type { PhotoApi } from './photoApi';
+
+import { UPLOAD_RETRY_DELAYS_MS } from '@/constants/photos';
+import type { FileStorage } from '@/services/adapters/types';
+import { ApiError } from '@/services/api/client';
+import type { PhotoQueueRepository, QueuedUpload } from '@/services/database/photoQueueRepository';
+
+const MAX_RETRY_DELAY_MS = Math.max(...UPLOAD_RETRY_DELAYS_MS);
+
+interface Dependencies {
+  queue: PhotoQueueRepository;
+  api: PhotoApi;
+  files: FileStorage;
+  isServerAvailable(): boolean;
+}
+
+/** Uploads the due photos, oldest first. Returns the delay until the next retry, or null. */
+export async function uploadDuePhotos(dependencies: Dependencies): Promise<number | null> {
+  while (dependencies.isServerAvailable()) {
+    const upload = await dependencies.queue.getNextUpload();
+    if (!upload) break;
+    // A delay above the maximum means that the clock was set back, so that upload is due.
+    const delayMs = upload.nextUploadAt - Date.now();
+    if (delayMs > 0 && delayMs <= MAX_RETRY_DELAY_MS) return delayMs;
+    await attemptUpload(upload, dependencies);
+  }
+  return null;
+}
+
+async function attemptUpload(
+  upload: QueuedUpload,
+  { queue, api, files, isServerAvailable }: Dependencies,
+): Promise<void> {
+  if (!(await files.hasFile(upload.localPath))) return queue.markFailed(upload.id);
+
+  try {
+    const remoteUrl = await api.uploadPhoto(upload, await files.getUploadBody(upload.localPath));
+    await queue.markUploaded(upload.id, remoteUrl);
+  } catch (error) {
+    // A lost network, a rejected token or a local failure uses up no retry.
+    if (!isServerAvailable() || !isUploadFailure(error)) throw error;
+    const delayMs = UPLOAD_RETRY_DELAYS_MS[upload.failureCount];
+    if (delayMs === undefined) await queue.markFailed(upload.id);
+    else await queue.scheduleRetry(upload.id, Date.now() + delayMs);
+  }
+}
+
+function isUploadFailure(error: unknown): boolean {
+  return (
+    error instanceof ApiError && error.code !== 'invalid_token' && error.code !== 'account_deleted'
+  );
+}
+
+/** Sends each queued deletion. Rejects on the first failure, which leaves the rest queued. */
+export async function sendQueuedDeletions({
+  queue,
+  api,
+  isServerAvailable,
+}: Dependencies): Promise<null> {
+  if (!isServerAvailable()) return null;
+  for (const photoId of await queue.listQueuedDeletionIds()) {
+    await api.deletePhoto(photoId);
+    await queue.markDeletionSent(photoId);
+  }
+  return null;
+}
