@@ -19,7 +19,6 @@ import { createPairingStore, type PairingStore } from '@/stores/pairingStore';
 import { createPlayStore, type PlayStore } from '@/stores/playStore';
 import { createRobotStore, type RobotStore } from '@/stores/robotStore';
 
-
 /** Each function that returns a promise rejects if a database write fails. */
 export interface RobotServices {
   robotStore: RobotStore;

@@ -1,4 +1,3 @@
-
 import { toLocalDate } from './dates';
 import type { InterruptionReason, PlaySession, Timestamp } from './models';
 import type { PlayRequest } from './play';
@@ -92,8 +91,16 @@ export function applySummary(
     return finish({ ...playSession, ...progress }, null);
   }
   // The robot saves a summary every 10 s, so the last telemetry can be more recent.
-  const isSummaryCurrent = progress.elapsedSec >= playSession.elapsedSec;
-  return finish(isSummaryCurrent ? { ...playSession, ...progress } : playSession, outcome);
+  return finish({ ...playSession, ...getMaxProgress(playSession, progress) }, outcome);
+}
+
+function getMaxProgress(first: PlayProgress, second: PlayProgress): PlayProgress {
+  return {
+    elapsedSec: Math.max(first.elapsedSec, second.elapsedSec),
+    activeSec: Math.max(first.activeSec, second.activeSec),
+    interactions: Math.max(first.interactions, second.interactions),
+    distanceM: Math.max(first.distanceM, second.distanceM),
+  };
 }
 
 function finish(playSession: PlaySession, reason: InterruptionReason | null): PlaySession {

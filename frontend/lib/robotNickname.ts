@@ -4,7 +4,6 @@ import { countCharacters, normalizeLine } from './text';
 
 import { ROBOT_NICKNAME_MAX_LENGTH } from '@/constants/limits';
 
-
 /** Normalizes and validates a typed nickname. Its messages are for the user. */
 export const robotNicknameSchema = z
   .string()

@@ -8,7 +8,6 @@ import { getMood } from '@/lib/mood';
 import { isResolved, type PlayTransition } from '@/lib/playTransitions';
 import type { SqlConnection } from '@/services/adapters/types';
 
-
 export interface PlaySessionRepository {
   /** Returns the play sessions that the robot's summary can still change, newest first. */
   listUnresolved(): Promise<PlaySession[]>;

@@ -6,7 +6,6 @@ import type { Robot } from '@/lib/models';
 import type { RobotObservation } from '@/lib/robot';
 import type { SqlConnection } from '@/services/adapters/types';
 
-
 export interface RobotRepository {
   findPairedRobot(): Promise<Robot | null>;
   isPairedByOtherUser(serialNumber: string): Promise<boolean>;

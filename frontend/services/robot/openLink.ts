@@ -1,4 +1,3 @@
-
 import { Emitter } from './emitter';
 import {
   type CommandResponse,

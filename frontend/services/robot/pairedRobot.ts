@@ -6,7 +6,6 @@ import { robotNicknameSchema } from '@/lib/robotNickname';
 import type { RobotRepository } from '@/services/database/robotRepository';
 import { runInBackground } from '@/services/logger';
 
-
 /** The paired robot's record, kept equal in memory and in the database. */
 export class PairedRobot {
   private robot: Robot | null = null;

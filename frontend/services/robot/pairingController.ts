@@ -13,7 +13,6 @@ import type {
 } from '@/services/adapters/bluetoothTypes';
 import { logError, runInBackground } from '@/services/logger';
 
-
 /** The Pair robot screen's actions. Their results arrive in the pairing store. */
 export interface Pairing {
   /**

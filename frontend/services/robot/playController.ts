@@ -20,7 +20,6 @@ import { isBatteryTooLowToPlay } from '@/lib/robot';
 import type { PlaySessionRepository } from '@/services/database/playSessionRepository';
 import { runInBackground } from '@/services/logger';
 
-
 /** A `startPlay` call that has not returned. */
 interface PendingStart {
   playSessionId: string;

@@ -7,7 +7,6 @@ import { applyTelemetry, type PlayTransition } from '@/lib/playTransitions';
 import type { Telemetry } from '@/lib/robot';
 import type { PlaySessionRepository } from '@/services/database/playSessionRepository';
 
-
 /**
  * The user's unresolved play sessions. It reads them again after each change, because other parts
  * of the app delete, move and restore play sessions.

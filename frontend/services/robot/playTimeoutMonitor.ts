@@ -6,7 +6,6 @@ import { hasTelemetryTimedOut, interruptProvisionally } from '@/lib/playTransiti
 import type { Unsubscribe } from '@/services/adapters/types';
 import { runInBackground } from '@/services/logger';
 
-
 /** Provisionally interrupts a running play session whose telemetry has stopped. */
 export class PlayTimeoutMonitor {
   private phase: 'background' | 'gracePeriod' | 'enforcing' = 'background';

@@ -14,7 +14,6 @@ import type { BluetoothAdapter, BluetoothState } from '@/services/adapters/bluet
 import type { Unsubscribe } from '@/services/adapters/types';
 import { runInBackground } from '@/services/logger';
 
-
 /** The drive controller's access to the robot. */
 export interface DriveTransport {
   /**

@@ -17,7 +17,6 @@ import type { RobotIdentity, RobotObservation, Telemetry } from '@/lib/robot';
 import type { BluetoothConnection, Characteristic } from '@/services/adapters/bluetoothTypes';
 import { logError, runInBackground } from '@/services/logger';
 
-
 interface LinkParts {
   connection: BluetoothConnection;
   /** Aborts when the link closes, for any reason. */

@@ -5,7 +5,6 @@ import type { Timestamp } from '@/lib/models';
 import type { BluetoothAdapter, ScanListener } from '@/services/adapters/bluetoothTypes';
 import type { Unsubscribe } from '@/services/adapters/types';
 
-
 /** Scans for robots, and tracks Android's limit on scan starts. */
 export class RobotScanner {
   private startTimes: Timestamp[] = [];

@@ -21,7 +21,6 @@ import type {
 import type { Unsubscribe } from '@/services/adapters/types';
 import { logError, runInBackground } from '@/services/logger';
 
-
 const ANDROID_12_API_LEVEL = 31;
 
 const STATES: Record<State, BluetoothState> = {
