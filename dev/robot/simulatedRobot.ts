@@ -1,6 +1,6 @@
 import type { Timestamp } from '@/lib/models';
 import { isBatteryTooLowToDrive, type RobotActivity } from '@/lib/robot';
-import { Emitter } from '@/services/robot/emitter';
+import { Emitter } from '@/services/emitter';
 import { decodeFields } from '@/services/robot/protocol/fields';
 import { DRIVE_LAYOUT } from '@/services/robot/protocol/layouts';
 

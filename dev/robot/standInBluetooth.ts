@@ -8,7 +8,7 @@ import type {
   ScanListener,
 } from '@/services/adapters/bluetoothTypes';
 import type { PermissionStatus, Unsubscribe } from '@/services/adapters/types';
-import { Emitter } from '@/services/robot/emitter';
+import { Emitter } from '@/services/emitter';
 import { getAdvertisedName, ROBOT_SERVICE_UUID } from '@/services/robot/protocol/gatt';
 
 import type { SimulatedRobot } from './simulatedRobot';

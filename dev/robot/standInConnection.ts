@@ -1,5 +1,5 @@
 import type { BluetoothConnection, Characteristic } from '@/services/adapters/bluetoothTypes';
-import { Emitter } from '@/services/robot/emitter';
+import { Emitter } from '@/services/emitter';
 import { CHARACTERISTICS } from '@/services/robot/protocol/gatt';
 
 import type { SimulatedRobot } from './simulatedRobot';

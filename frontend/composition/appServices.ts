@@ -2,7 +2,7 @@ import { createAuthServices, type AuthServices } from './authServices';
 
 import type { Adapters, Unsubscribe } from '@/services/adapters/types';
 import { createDatabase, type Database, type TableName } from '@/services/database/database';
-import { Emitter } from '@/services/robot/emitter';
+import { Emitter } from '@/services/emitter';
 
 /** The services that live as long as the app. */
 export interface AppServices {

@@ -33,8 +33,8 @@ export interface RobotServices {
   /** Resolves when the robot acknowledges or refuses, or after 5 s. */
   startPlay(request: PlayRequest): Promise<StartPlayResult>;
   /**
-   * Requests a stop of the running or unknown play, and resolves without waiting for the robot.
-   * `isStopPending` is true until the robot confirms, which needs a link.
+   * Requests a stop of the running, unknown or provisional play, and resolves without waiting for
+   * the robot. `isStopPending` is true until the robot confirms, which needs a link.
    */
   stopPlay(): Promise<void>;
   /**

@@ -24,4 +24,9 @@ export interface PlaySnapshot {
    * the user has deleted the play's pet or entry.
    */
   endedEntryId: string | null;
+  /**
+   * The paired robot's newest provisionally interrupted play session. The robot may still be
+   * playing it, and its stop may be pending.
+   */
+  provisionalPlaySession: PlaySession | null;
 }

@@ -6,5 +6,9 @@ import type { PlaySnapshot } from '@/lib/play';
 export type PlayStore = StoreApi<PlaySnapshot>;
 
 export function createPlayStore(): PlayStore {
-  return createStore<PlaySnapshot>(() => ({ play: { status: 'idle' }, endedEntryId: null }));
+  return createStore<PlaySnapshot>(() => ({
+    play: { status: 'idle' },
+    endedEntryId: null,
+    provisionalPlaySession: null,
+  }));
 }

@@ -1,4 +1,3 @@
-import { Emitter } from './emitter';
 import {
   type CommandResponse,
   decodeResponse,
@@ -13,6 +12,7 @@ import { rejectOnAbort, subscribeToAbort, waitForValue } from './waiting';
 import { CONNECT_TIMEOUT_MS, FIRST_TELEMETRY_TIMEOUT_MS } from '@/constants/robot';
 import type { RobotIdentity, Telemetry } from '@/lib/robot';
 import type { BluetoothAdapter, BluetoothConnection } from '@/services/adapters/bluetoothTypes';
+import { Emitter } from '@/services/emitter';
 import { logError } from '@/services/logger';
 
 interface LinkTarget {

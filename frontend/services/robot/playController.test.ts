@@ -156,7 +156,9 @@ describe('a running play', () => {
     await advanceTime(1000);
 
     const [entry] = await app.listEntries();
-    expect(listener.mock.calls).toEqual([[{ play: { status: 'idle' }, endedEntryId: entry.id }]]);
+    expect(listener.mock.calls).toMatchObject([
+      [{ play: { status: 'idle' }, endedEntryId: entry.id }],
+    ]);
   });
 
   it('keeps a stop pending across a restart, and sends it on reconnection', async () => {
@@ -221,7 +223,7 @@ describe('a running play', () => {
     await app.runSql('DELETE FROM pets');
     await advanceTime(1000);
 
-    expect(app.services.playStore.getState()).toEqual({
+    expect(app.services.playStore.getState()).toMatchObject({
       play: { status: 'idle' },
       endedEntryId: null,
     });

@@ -91,8 +91,10 @@ export class PlayController {
 
   async stopPlay(): Promise<void> {
     const play = this.getPlayState();
-    if (play.status === 'running') await this.tracker.update(play.playSession.id, requestStop);
+    const playSession =
+      play.status === 'running' ? play.playSession : this.findProvisionalPlaySession();
     if (play.status === 'unknownPlay') this.unknownPlayIdToStop = this.getUnknownPlayId();
+    else if (playSession) await this.tracker.update(playSession.id, requestStop);
     this.publish();
     runInBackground('Stop play', this.reconcile());
   }
@@ -212,6 +214,10 @@ export class PlayController {
     return this.tracker.list().filter(({ robotId }) => robotId === this.robotId);
   }
 
+  private findProvisionalPlaySession(): PlaySession | null {
+    return this.listPlaySessions().find(({ state }) => state === 'interrupted') ?? null;
+  }
+
   private getUnknownPlayId(): number | null {
     const playId = this.link?.telemetry.playId;
     if (!playId || playId === this.endedPlayId) return null;
@@ -230,6 +236,10 @@ export class PlayController {
   private publish(): void {
     const play = this.getPlayState();
     const endedEntryId = play.status === 'starting' ? null : this.tracker.getEndedEntryId();
-    this.onChange({ play, endedEntryId });
+    this.onChange({
+      play,
+      endedEntryId,
+      provisionalPlaySession: this.findProvisionalPlaySession(),
+    });
   }
 }

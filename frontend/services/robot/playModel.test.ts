@@ -87,7 +87,9 @@ class PlayModel {
   }
 
   stop() {
-    const play = this.plays.get(this.app.play.playSession?.plannedMin);
+    const { provisionalPlaySession } = this.app.services.playStore.getState();
+    const playSession = this.app.play.playSession ?? provisionalPlaySession;
+    const play = this.plays.get(playSession?.plannedMin);
     this.app.services.stopPlay().then(() => play && (play.isStopRequested = true));
   }
 

@@ -120,6 +120,21 @@ describe('after a provisional interruption', () => {
     expect(app.services.playStore.getState().endedEntryId).toBe(entry.id);
   });
 
+  it('publishes a stop of the provisional play session as pending', async () => {
+    await app.services.stopPlay();
+
+    expect(app.services.playStore.getState().provisionalPlaySession.isStopPending).toBe(true);
+  });
+
+  it('sends a pending stop of the provisional play session on reconnection', async () => {
+    await app.services.stopPlay();
+
+    await app.returnToRange();
+
+    expect(robot.getSnapshot().summaries).toMatchObject([{ outcome: 'stopped' }]);
+    expect(app.services.playStore.getState().provisionalPlaySession).toBeNull();
+  });
+
   it('has one entry with the final numbers and the note after 3 hours', async () => {
     await app.runSql("UPDATE diary_entries SET owner_note = 'Left for work'");
     const [{ id }] = await app.listEntries();

@@ -1,11 +1,10 @@
 import { Mutex } from 'async-mutex';
 
-import { Emitter } from './emitter';
-
 import type { PlaySession } from '@/lib/models';
 import { applyTelemetry, type PlayTransition } from '@/lib/playTransitions';
 import type { Telemetry } from '@/lib/robot';
 import type { PlaySessionRepository } from '@/services/database/playSessionRepository';
+import { Emitter } from '@/services/emitter';
 
 /**
  * The user's unresolved play sessions. It reads them again after each change, because other parts

@@ -1,6 +1,5 @@
 import { Mutex } from 'async-mutex';
 
-import type { Emitter } from './emitter';
 import {
   type Command,
   type CommandResponse,
@@ -15,6 +14,7 @@ import { COMMAND_TIMEOUT_MS, TELEMETRY_TIMEOUT_MS, WRITE_TIMEOUT_MS } from '@/co
 import type { Timestamp } from '@/lib/models';
 import type { RobotIdentity, RobotObservation, Telemetry } from '@/lib/robot';
 import type { BluetoothConnection, Characteristic } from '@/services/adapters/bluetoothTypes';
+import type { Emitter } from '@/services/emitter';
 import { logError, runInBackground } from '@/services/logger';
 
 interface LinkParts {
