@@ -1,7 +1,8 @@
-
 import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
+import { EMPTY_AUTH_RECORD } from '@/lib/auth';
+import { applySignIn } from '@/lib/authTransitions';
 import { createApiClient, sendRequest } from '@/services/api/client';
-import { saveAuthState } from '@/services/auth/authStorage';
+import { saveAuthRecord } from '@/services/auth/authStorage';
 import { createDatabase } from '@/services/database/database';
 import { createPetRepository } from '@/services/database/petRepository';
 import { insertUser } from '@/services/database/userRepository';
@@ -14,7 +15,6 @@ import { createStandInBluetooth } from '@dev/robot/standInBluetooth';
 import { createStandInApi } from '@dev/servers/standInApi';
 import { createDeviceAdapters, createDeviceStore } from '@dev/standIns/device';
 import { MemoryFiles } from '@dev/standIns/memoryFiles';
-
 
 function createMemorySecureStorage() {
   const items = new Map();
@@ -38,6 +38,8 @@ export async function createTestPhone({
     ...createDeviceAdapters(device, (request) => api.fetch(request)),
     apiUrl: 'http://127.0.0.1',
     authRedirectUri: 'pouncer://auth/callback',
+    // A socket that connects only when a test calls its handlers.
+    openWebSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     openDatabase: async () => connection,
     bluetooth,
     secureStorage: createMemorySecureStorage(),
@@ -57,7 +59,7 @@ export async function signInPhone(phone, email = 'owner@example.com') {
   const { token, user } = await sendRequest(() =>
     createApiClient(phone.adapters).POST('/auth/login', { body }),
   );
-  await saveAuthState(phone.adapters.secureStorage, { status: 'signedIn', user, authToken: token });
+  await saveAuthRecord(phone.adapters.secureStorage, applySignIn(EMPTY_AUTH_RECORD, user, token));
   await insertUser(phone.database, user.id);
   return user.id;
 }

@@ -26,11 +26,20 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
 
+export async function enterCredentials(
+  page: Page,
+  email: string,
+  password = PASSWORD,
+): Promise<void> {
+  await getTextbox(page, 'Email').fill(email);
+  await getTextbox(page, 'Password').fill(password);
+}
+
 /** Opens the app, creates an account and returns its email. Ends on Pet setup. */
 export async function signUp(page: Page, email = createUniqueEmail()): Promise<string> {
   await openApp(page);
-  await getTextbox(page, 'Email').fill(email);
-  await getTextbox(page, 'Password').fill(PASSWORD);
+  await openTab(page, 'Create account');
+  await enterCredentials(page, email);
   await getButton(page, 'Create account').click();
   await expect(getText(page, 'Meet your pet')).toBeVisible();
   return email;

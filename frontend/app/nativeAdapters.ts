@@ -18,6 +18,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     apiUrl,
     authRedirectUri: 'pouncer://auth/callback',
     fetch: (request) => fetch(request),
+    openWebSocket: (url) => new WebSocket(url),
     openDatabase: openDeviceDatabase,
     bluetooth: createNativeBluetooth(),
     secureStorage: nativeSecureStorage,

@@ -37,7 +37,10 @@ export async function createUserServices(app: AppServices, userId: string): Prom
 
   const robot = await createRobotServices(scope);
   const photos = createPhotoServices(scope, app.auth);
-  const account = createAccountServices(scope, app.auth, photos.requestSync);
+  const account = createAccountServices(scope, app.auth, {
+    stopPlay: robot.stopPlayAndReconcile,
+    onPhotosChanged: photos.requestSync,
+  });
 
   const settingsStore = createSettingsStore(settings);
   const unsubscribeFromSettings = settingsStore.subscribe((changedSettings) =>

@@ -6,8 +6,41 @@ export interface User {
   authProvider: 'email' | 'social';
 }
 
+export interface SocialProvider {
+  id: string;
+  displayName: string;
+}
+
 export type AuthState =
   | { status: 'signedOut' }
-  | { status: 'signedIn'; user: User; authToken: string }
-  /** The server rejected the token. The user keeps local use, and requests wait. */
-  | { status: 'tokenRejected'; user: User };
+  /** `isDeletionRequested` is true from a deletion request until its outcome is known. */
+  | { status: 'signedIn'; user: User; authToken: string; isDeletionRequested?: boolean }
+  /** Local use continues and requests wait. The server still reports a deletion for this token. */
+  | { status: 'tokenRejected'; user: User; authToken: string }
+  /** The account was deleted from another phone. Local use continues. */
+  | { status: 'accountDeleted'; user: User };
+
+/** A token that is no longer in use and that the server has yet to revoke. */
+export interface PendingRevocation {
+  userId: string;
+  authToken: string;
+  isDeletionRequested?: boolean;
+}
+
+/** Stored as one value, so that a kill cannot separate a state change from its follow-up work. */
+export interface AuthRecord {
+  state: AuthState;
+  pendingRevocations: PendingRevocation[];
+  /** The users whose local data must be erased. */
+  deletedUserIds: string[];
+}
+
+export const EMPTY_AUTH_RECORD: AuthRecord = {
+  state: { status: 'signedOut' },
+  pendingRevocations: [],
+  deletedUserIds: [],
+};
+
+export function getUser(state: AuthState): User | null {
+  return state.status === 'signedOut' ? null : state.user;
+}

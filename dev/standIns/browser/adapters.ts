@@ -5,7 +5,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { BrowserDatePicker } from './DatePicker';
 import { loadBrowserFiles } from './files';
 
-
 import { createDeviceAdapters, type DeviceStore } from '@dev/standIns/device';
 
 const secureStorage: SecureStorage = {
@@ -34,6 +33,7 @@ export async function createBrowserAdapters(
     ...createDeviceAdapters(device, (request) => fetch(request)),
     apiUrl,
     authRedirectUri: `${location.origin}/auth/callback`,
+    openWebSocket: (url) => new WebSocket(url),
     openDatabase: openDeviceDatabase,
     secureStorage,
     files,

@@ -1,21 +1,36 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { CredentialsForm, MODE_LABELS, type CredentialsMode } from './CredentialsForm';
+import { SocialSignIn } from './SocialSignIn';
+import { WelcomeHero } from './WelcomeHero';
+import type { AuthScreenProps } from './authRoutes';
+
+import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { Option } from '@/components/ui/option';
 import { useAppServices } from '@/contexts/ServicesContext';
 
-export function WelcomeScreen(): ReactElement {
+const MODE_OPTIONS: Option<CredentialsMode>[] = [
+  { value: 'signIn', label: MODE_LABELS.signIn },
+  { value: 'signUp', label: MODE_LABELS.signUp },
+];
+
+export function WelcomeScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { auth } = useAppServices();
-  const { control, handleSubmit } = useForm({ defaultValues: { email: '', password: '' } });
-  const signUp = useMutation({ mutationFn: auth.signUp });
+  const [mode, setMode] = useState<CredentialsMode>('signIn');
   return (
-    <ScrollScreen title="Pouncer">
-      <FormTextField control={control} name="email" label="Email" />
-      <FormTextField control={control} name="password" label="Password" secureTextEntry />
-      <Button label="Create account" onPress={handleSubmit((values) => signUp.mutate(values))} />
+    <ScrollScreen hero={<WelcomeHero />}>
+      {auth.wasLastUserDeleted() && (
+        <Notice tone="success" icon="checkmark-circle" text="Your account was deleted." />
+      )}
+      <SegmentedControl label="Account" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      <CredentialsForm
+        mode={mode}
+        onForgotPassword={(email) => navigation.navigate('ForgotPassword', { email })}
+      />
+      <SocialSignIn />
+      <Notice text="Needs a Pouncer robot, sold separately." />
     </ScrollScreen>
   );
 }

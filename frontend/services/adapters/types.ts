@@ -87,6 +87,7 @@ export interface Adapters {
   /** The URI to which social sign-in returns. The server must allow-list it. */
   authRedirectUri: string;
   fetch(request: Request): Promise<Response>;
+  openWebSocket(url: string): WebSocket;
   openDatabase(): Promise<SqlConnection>;
   bluetooth: BluetoothAdapter;
   secureStorage: SecureStorage;

@@ -11,12 +11,20 @@ export type ApiSchemas = components['schemas'];
 export type ApiErrorCode = ApiSchemas['ErrorCode'] | 'unreachable';
 
 export class ApiError extends Error {
+  /** The response's `Retry-After` header. */
+  readonly retryAfterSec?: number;
+
   constructor(
     readonly code: ApiErrorCode,
-    options?: ErrorOptions,
+    options?: ErrorOptions & { retryAfterSec?: number },
   ) {
     super(`API request failed with code ${code}`, options);
+    this.retryAfterSec = options?.retryAfterSec;
   }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
 }
 
 interface ApiResult<Data> {
@@ -41,7 +49,9 @@ export async function sendRequest<Data>(
   try {
     const { data, error, response } = await send(controller.signal);
     if (response.ok) return data as Data;
-    throw new ApiError(response.status < 500 && error?.code ? error.code : 'unreachable');
+    throw new ApiError(response.status < 500 && error?.code ? error.code : 'unreachable', {
+      retryAfterSec: Number(response.headers.get('Retry-After')) || undefined,
+    });
   } catch (error) {
     throw error instanceof ApiError ? error : new ApiError('unreachable', { cause: error });
   } finally {

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { countCharacters, toAsciiDigits } from './text';
+
+export const PASSWORD_MIN_LENGTH = 8;
+const PASSWORD_MAX_LENGTH = 128;
+export const RESET_CODE_LENGTH = 8;
+
+/** Accepts any script. The server makes the exact check. */
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+[.。][^\s@]+$/;
+
+export const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com';
+
+const emailSchema = z
+  .string()
+  .normalize('NFKC')
+  .trim()
+  .toLowerCase()
+  .min(1, 'Enter your email')
+  .regex(EMAIL_PATTERN, INVALID_EMAIL_MESSAGE);
+
+function createPasswordSchema(minLength: number, tooShortMessage: string): z.ZodString {
+  return z
+    .string()
+    .normalize('NFC')
+    .refine((password) => countCharacters(password) >= minLength, tooShortMessage)
+    .refine(
+      (password) => countCharacters(password) <= PASSWORD_MAX_LENGTH,
+      `Use ${PASSWORD_MAX_LENGTH} characters or fewer`,
+    );
+}
+
+const newPasswordSchema = createPasswordSchema(
+  PASSWORD_MIN_LENGTH,
+  `Use at least ${PASSWORD_MIN_LENGTH} characters`,
+);
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: createPasswordSchema(1, 'Enter your password'),
+});
+
+export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const resetConfirmationSchema = z.object({
+  code: z
+    .string()
+    .overwrite((code) => toAsciiDigits(code).replace(/\D/g, ''))
+    .length(RESET_CODE_LENGTH, `Enter the ${RESET_CODE_LENGTH} digits from the email`),
+  password: newPasswordSchema,
+});
+
+export type Credentials = z.infer<typeof signInSchema>;
