@@ -21,7 +21,7 @@ from pydantic import (
     ValidationError,
     model_validator,
 )
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 PRIVATE_TOP_LEVEL_DOMAINS = {"localhost", "local", "internal"}
 
@@ -41,7 +41,8 @@ def require_https(url: HttpUrl) -> HttpUrl:
 
 
 def validate_rate_limit(rate_limit: str) -> str:
-    limits.parse(rate_limit)
+    if limits.parse(rate_limit).amount < 1:
+        raise ValueError("must allow at least 1 request")
     return rate_limit
 
 
@@ -126,3 +127,5 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
             for issue in error.errors()
         ]
         raise SystemExit("\n".join(["Invalid settings:", *lines])) from None
+    except SettingsError as error:
+        raise SystemExit(f"Invalid settings: {error}; expected JSON") from None

@@ -110,4 +110,4 @@ async def revoke_account_tokens(session: AsyncSession, account_id: UUID) -> list
         .where(col(AuthSession.account_id) == account_id)
         .returning(col(AuthSession.id))
     )
-    return list(await session.scalars(statement))
+    return list((await session.exec(statement)).scalars())

@@ -3,10 +3,11 @@
 import asyncio
 import logging
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from uuid import UUID
 
+from anyio import CancelScope
 from pydantic import BaseModel
 from redis import RedisError
 from redis.asyncio import Redis
@@ -39,7 +40,9 @@ class EventHub:
         self._channel = channel
         self._subscriptions: dict[UUID, set[Subscription]] = {}
         self._is_listening = asyncio.Event()
-        self._listener = asyncio.create_task(self._listen_forever())
+        # A scope keeps cancelling; redis-py can swallow a single Task.cancel() while it connects.
+        self._cancel_scope = CancelScope()
+        self._listener = asyncio.create_task(self._listen_until_closed())
 
     async def publish(
         self, event_type: EventType, account_id: UUID, auth_session_ids: list[UUID] | None = None
@@ -74,19 +77,17 @@ class EventHub:
                 del self._subscriptions[account_id]
 
     async def aclose(self) -> None:
-        self._listener.cancel()
-        with suppress(asyncio.CancelledError):
-            await self._listener
+        self._cancel_scope.cancel()
+        await self._listener
 
-    async def _listen_forever(self) -> None:
-        while True:
-            try:
-                await self._listen()
-            except RedisError as error:
-                if self._is_listening.is_set():
-                    logger.warning("Live updates stopped, Redis is unavailable: %r", error)
-                self._stop_subscriptions()
-                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+    async def _listen_until_closed(self) -> None:
+        with self._cancel_scope:
+            while True:
+                try:
+                    await self._listen()
+                except RedisError as error:
+                    self._stop_subscriptions(error)
+                    await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen(self) -> None:
         async with self._redis.pubsub() as pubsub:
@@ -103,8 +104,10 @@ class EventHub:
             if recipient_ids is None or subscription.auth_session_id in recipient_ids:
                 subscription.queue.put_nowait(message.type)
 
-    def _stop_subscriptions(self) -> None:
+    def _stop_subscriptions(self, error: RedisError) -> None:
         """End every subscription, so that its phone reconnects and reads what it missed."""
+        if self._is_listening.is_set():
+            logger.warning("Live updates stopped, Redis is unavailable: %r", error)
         self._is_listening.clear()
         for account_subscriptions in self._subscriptions.values():
             for subscription in account_subscriptions:

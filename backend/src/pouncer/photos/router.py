@@ -17,12 +17,8 @@ from pouncer.resources import ResourcesDep
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
-# A photo id never gets other bytes. Vary keeps accounts that share a cache apart.
-IMAGE_HEADERS = {
-    "Cache-Control": "private, max-age=31536000, immutable",
-    "Vary": "Authorization",
-    "X-Content-Type-Options": "nosniff",
-}
+# The app cannot clear the phone's HTTP cache, so a cached photo would outlive its deletion.
+IMAGE_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
 
 router = APIRouter(
     prefix="/photos",
