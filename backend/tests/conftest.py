@@ -1,5 +1,8 @@
 import asyncio
 import os
+import re
+import subprocess
+import sys
 from contextlib import AsyncExitStack
 from uuid import uuid4
 
@@ -7,14 +10,17 @@ import asyncpg
 import httpx2
 import pytest
 from aiosmtpd.smtp import SMTP
+from alembic import command
 
 from pouncer.auth.passwords import PASSWORD_CONTEXT
 from pouncer.config import Settings
 from pouncer.main import create_app
 from pouncer.models import metadata
+from pouncer.password_reset.tasks import send_reset_code
 from tests.support import api, infrastructure
 from tests.support.mail import MailSink
-from tests.support.network import get_address
+from tests.support.network import bind_loopback_socket, get_address, serve_app, wait_until
+from tests.support.oauth import FakeProvider
 
 # The minimum cost: the default would add 300 ms to every sign-up and login.
 PASSWORD_CONTEXT.update(bcrypt_sha256__rounds=4)
@@ -23,7 +29,7 @@ PASSWORD_CONTEXT.update(bcrypt_sha256__rounds=4)
 @pytest.fixture(scope="session")
 async def database_url():
     async with infrastructure.create_temporary_database() as url:
-        infrastructure.run_alembic(url, "upgrade", "head")
+        await infrastructure.run_alembic(url, command.upgrade, "head")
         yield url
 
 
@@ -157,3 +163,76 @@ async def other_account_headers(client):
 @pytest.fixture
 async def photo_id(client, headers):
     return (await api.upload_photo(client, headers)).raise_for_status().json()["id"]
+
+
+@pytest.fixture
+def closed_address():
+    with bind_loopback_socket() as bound_socket:
+        yield get_address(bound_socket)
+
+
+@pytest.fixture
+async def provider(exit_stack):
+    fake_provider = FakeProvider()
+    fake_provider.url = (
+        f"http://{await exit_stack.enter_async_context(serve_app(fake_provider.app))}"
+    )
+    return fake_provider
+
+
+@pytest.fixture
+async def social_client(start_client, provider):
+    """The client of a server on which `provider` has the ids "example" and "second"."""
+    provider_settings = provider.get_settings()
+    return await start_client(
+        oauth_providers={"example": provider_settings, "second": provider_settings}
+    )
+
+
+@pytest.fixture
+def request_reset_code(client, resources, database, mail_sink):
+    """Request a reset, run its mail task in this process, and return the mailed code, if any."""
+
+    async def request(email=api.EMAIL):
+        (await api.request_reset(client, email)).raise_for_status()
+        reset_id = await database.fetchval("SELECT id FROM password_reset ORDER BY created_at DESC")
+        await send_reset_code(resources.settings, resources.database, reset_id)
+        return await mail_sink.wait_for_code() if mail_sink.messages else None
+
+    return request
+
+
+@pytest.fixture
+def start_process(environment, tmp_path, exit_stack):
+    """Run `python -m` with the test's settings, and return the path of its output."""
+
+    def start(*arguments):
+        log_path = tmp_path / f"{arguments[0]}.log"
+        with log_path.open("w") as log_file:
+            process = subprocess.Popen(
+                [sys.executable, "-m", *arguments], stdout=log_file, stderr=log_file
+            )
+        exit_stack.enter_context(process)
+        exit_stack.callback(process.kill)
+        return log_path
+
+    return start
+
+
+@pytest.fixture
+def start_worker(start_process):
+    arguments = "celery --app pouncer.worker worker --pool solo --without-mingle --loglevel INFO"
+    return lambda: start_process(*arguments.split())
+
+
+@pytest.fixture
+def start_uvicorn(start_process):
+    """Run the production entry point, and return its URL and the path of its log."""
+
+    async def start():
+        arguments = "uvicorn --factory pouncer.main:create_app --host 127.0.0.1 --port 0"
+        log_path = start_process(*arguments.split())
+        match = await wait_until(lambda: re.search(r"http://[\d.:]+", log_path.read_text()))
+        return match.group(), log_path
+
+    return start

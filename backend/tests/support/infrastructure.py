@@ -1,15 +1,17 @@
 """Temporary databases and Redis keys, on the servers that DATABASE_URL and REDIS_URL name."""
 
+import asyncio
 import os
-import subprocess
 import sys
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import asynccontextmanager, contextmanager
 from pathlib import Path
+from unittest.mock import patch
 from urllib.parse import urlsplit
 from uuid import uuid4
 
 import asyncpg
+from alembic.config import Config
 from redis import Redis
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
@@ -54,11 +56,8 @@ def create_temporary_key_prefix() -> Iterator[str]:
                 redis.delete(key)
 
 
-def run_alembic(database_url: str, *arguments: str) -> str:
-    """Return the command's standard output, or raise if it fails."""
-    return subprocess.check_output(
-        [sys.executable, "-m", "alembic", *arguments],
-        cwd=BACKEND_DIRECTORY,
-        env={**os.environ, "DATABASE_URL": database_url},
-        text=True,
-    )
+async def run_alembic(database_url: str, command: Callable[..., object], *arguments: str) -> None:
+    """Run a function of `alembic.command` in a thread, since it starts its own event loop."""
+    config = Config(toml_file=BACKEND_DIRECTORY / "pyproject.toml", stdout=sys.stdout)
+    with patch.dict(os.environ, DATABASE_URL=database_url):
+        await asyncio.to_thread(command, config, *arguments)
