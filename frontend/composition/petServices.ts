@@ -4,7 +4,7 @@ import type { UserScope } from './userScope';
 
 import type { Pet } from '@/lib/models';
 import { createPetRepository } from '@/services/database/petRepository';
-import { resizePetPhoto } from '@/services/pets/petPhoto';
+import { resizePetPhoto } from '@/services/pets/petPhotoPicker';
 import { createPetService, type PetService } from '@/services/pets/petService';
 
 export interface PetServices extends PetService {

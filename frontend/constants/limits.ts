@@ -17,4 +17,6 @@ export const PLAY_MIN_BATTERY_PCT = 15;
 /** Driving is locked below this battery level. */
 export const DRIVE_MIN_BATTERY_PCT = 5;
 
+export const BACKUP_MAX_SIZE_MB = 50;
+
 export const HAPTIC_DURATION_MS = 15;

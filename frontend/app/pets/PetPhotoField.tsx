@@ -10,7 +10,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { Species } from '@/lib/models';
 import type { PetPhoto } from '@/lib/petForm';
 import { logError } from '@/services/logger';
-import { pickPetPhoto, recoverPickedPetPhoto } from '@/services/pets/petPhoto';
+import { pickPetPhoto, recoverPickedPetPhoto } from '@/services/pets/petPhotoPicker';
 
 interface Props {
   species: Species;

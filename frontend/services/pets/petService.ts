@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createPetPhotoPath, deletePetPhoto } from './petPhotoFiles';
+
 import type { Pet } from '@/lib/models';
 import type { PetDetails, PetPhoto } from '@/lib/petForm';
 import type { FileStorage } from '@/services/adapters/types';
 import type { PetRepository } from '@/services/database/petRepository';
-import { runInBackground } from '@/services/logger';
-import { getPetPhotoDirectory } from '@/services/storagePaths';
 
 export interface PetService {
   /** Updates `existingPet`, or creates a pet without it. */
@@ -30,13 +30,9 @@ export function createPetService({
   async function storePhoto(photo: PetPhoto): Promise<string | null> {
     if (photo.kind === 'none') return null;
     if (photo.kind === 'stored') return photo.path;
-    const path = `${getPetPhotoDirectory(userId)}/${randomUUID()}.jpg`;
+    const path = createPetPhotoPath(userId);
     await files.importFile(await resizePhoto(photo.uri), path);
     return path;
-  }
-
-  function deletePhoto(path: string | null | undefined): void {
-    if (path) runInBackground(`Deleting ${path}`, files.deleteFile(path));
   }
 
   return {
@@ -52,16 +48,16 @@ export function createPetService({
       try {
         await repository.savePet(pet);
       } catch (error) {
-        if (photo.kind === 'picked') deletePhoto(pet.photoPath);
+        if (photo.kind === 'picked') deletePetPhoto(files, pet.photoPath);
         throw error;
       }
-      if (photo.kind !== 'stored') deletePhoto(existingPet?.photoPath);
+      if (photo.kind !== 'stored') deletePetPhoto(files, existingPet?.photoPath);
       return pet;
     },
 
     async deletePet(pet) {
       await repository.deletePet(pet.id);
-      deletePhoto(pet.photoPath);
+      deletePetPhoto(files, pet.photoPath);
     },
   };
 }
