@@ -1,14 +1,44 @@
-import { enterText, launchApp, pressButton } from '@dev/testing/renderApp';
+import { loadSampleHistory } from '@dev/sampleHistory';
+import { createPairedPhone } from '@dev/testing/pairedPhone';
+import {
+  advanceTime,
+  enterText,
+  launchApp,
+  pressButton,
+  pressControl,
+  pressTab,
+  restartApp,
+} from '@dev/testing/renderApp';
+import { buildPet } from '@dev/testing/testDatabase';
 import { createSignedInPhone } from '@dev/testing/testPhone';
-import { screen } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createPetRepository } from '@/services/database/petRepository';
 
-const listPets = (phone) => createPetRepository(phone.database, phone.userId).listPets();
+let phone;
+
+const listPets = () => createPetRepository(phone.database, phone.userId).listPets();
+
+async function pickBirthDate(date) {
+  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  await pressButton(/Birth date/);
+  if (Platform.OS === 'android') {
+    act(() => openDialog.mock.lastCall[0].onValueChange({}, date));
+  } else {
+    fireEvent(screen.UNSAFE_getByProps({ display: 'spinner' }), 'valueChange', {}, date);
+    await pressButton('Done');
+  }
+}
+
+async function deleteMochi() {
+  await pressButton('Edit Mochi');
+  await pressButton('Delete pet');
+  await pressButton('Delete');
+}
 
 describe('Pet setup', () => {
-  let phone;
-
   beforeEach(async () => {
     phone = await createSignedInPhone({ pets: [] });
     await launchApp(phone);
@@ -19,7 +49,15 @@ describe('Pet setup', () => {
     await enterText(/Weight/, '4,2');
     await pressButton('Save');
 
-    expect(await listPets(phone)).toMatchObject([{ name: 'もち', weightKg: 4.2 }]);
+    expect(await listPets()).toMatchObject([{ name: 'もち', weightKg: 4.2 }]);
+  });
+
+  it('stores the local day of the picked birth date', async () => {
+    await enterText('Name', 'Mochi');
+    await pickBirthDate(new Date(2023, 2, 4, 23, 59));
+    await pressButton('Save');
+
+    expect(await listPets()).toMatchObject([{ birthDate: '2023-03-04' }]);
   });
 
   it('shows an error for a missing name', async () => {
@@ -28,10 +66,90 @@ describe('Pet setup', () => {
     expect(screen.getByText('Enter your pet’s name')).toBeOnTheScreen();
   });
 
-  it('opens Home after the save', async () => {
-    await enterText('Name', 'Mochi');
+  it('offers a sign-out', async () => {
+    expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+  });
+});
+
+describe('with two pets', () => {
+  beforeEach(async () => {
+    phone = await createSignedInPhone({ pets: [buildPet(), buildPet({ name: 'Biscuit' })] });
+    await loadSampleHistory(phone.database, phone.userId, { dayCount: 3 });
+    await launchApp(phone);
+  });
+
+  it('keeps the selected pet after a restart', async () => {
+    await pressButton('Mochi, switch pet');
+    await pressControl('radio', 'Biscuit');
+    await restartApp(phone);
+
+    expect(screen.getByRole('button', { name: 'Biscuit, switch pet' })).toBeOnTheScreen();
+  });
+
+  it('selects a pet that was just added', async () => {
+    await pressButton('Add a pet');
+    await enterText('Name', 'Clover');
     await pressButton('Save');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Clover, switch pet' })).toBeOnTheScreen();
   });
+
+  it('shows an edit on Home', async () => {
+    await pressButton('Edit Mochi');
+    await enterText('Name', 'Mochi II');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Mochi II, switch pet' })).toBeOnTheScreen();
+  });
+
+  it('asks before it leaves a changed form', async () => {
+    await pressButton('Edit Mochi');
+    await enterText('Name', 'Mochi II');
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('acceptance check 12: asks before it deletes a pet', async () => {
+    await pressButton('Edit Mochi');
+    await pressButton('Delete pet');
+
+    expect(screen.getByText('Delete Mochi?')).toBeOnTheScreen();
+    expect(await listPets()).toHaveLength(2);
+  });
+
+  it('acceptance check 12: removes a deleted pet’s entries from the diary', async () => {
+    await pressTab('Diary');
+    const entryCount = screen.getAllByText(/\d min$/).length;
+    const mochiEntryCount = screen.getAllByRole('button', { name: /Mochi/ }).length;
+    await pressTab('Home');
+
+    await deleteMochi();
+    await pressTab('Diary');
+
+    expect(screen.queryByText('Mochi')).toBeNull();
+    expect(screen.getAllByText(/\d min$/)).toHaveLength(entryCount - mochiEntryCount);
+  });
+});
+
+it('opens Pet setup after the last pet is deleted', async () => {
+  phone = await createSignedInPhone();
+  await launchApp(phone);
+
+  await deleteMochi();
+
+  expect(screen.getByText('Meet your pet')).toBeOnTheScreen();
+});
+
+it('stops the robot before it deletes the playing pet', async () => {
+  phone = await createPairedPhone();
+  await launchApp(phone);
+  await pressButton('Play mode');
+  await pressButton('Start playing');
+  await pressButton('Close and keep playing');
+
+  await deleteMochi();
+  await advanceTime(1000);
+
+  expect(phone.robot.getSnapshot().summaries).toMatchObject([{ outcome: 'stopped' }]);
 });

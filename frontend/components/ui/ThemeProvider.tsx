@@ -2,13 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 
 import { SnackbarProvider } from './SnackbarProvider';
 
@@ -50,11 +44,12 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
+/** Paper's Babel plugin has no mapping for `MD3DarkTheme`: importing it would bundle all of Paper. */
 function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts: PAPER_FONTS,
-    colors: { ...base.colors, primary: colors.accentText, backdrop: colors.backdrop },
+    colors: { ...DefaultTheme.colors, primary: colors.accentText, backdrop: colors.backdrop },
   };
 }
