@@ -111,6 +111,16 @@ it('writes no provisional entry for time in the background', async () => {
   expect(await app.listEntries()).toEqual([]);
 });
 
+it('keeps a stop pending through a provisional interruption', async () => {
+  await app.leaveRange(3000);
+  await app.services.stopPlay();
+  await advanceTime(70_000);
+
+  await app.returnToRange();
+
+  expect(robot.getSnapshot().summaries).toMatchObject([{ outcome: 'stopped' }]);
+});
+
 describe('after a provisional interruption', () => {
   beforeEach(() => app.leaveRange(70_000));
 
