@@ -6,34 +6,37 @@ import { StickControl } from './StickControl';
 import type { DriveControlProps } from './useDriveControl';
 
 import { TRACK_THICKNESS } from '@/constants/drive';
+import { SPACING } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useSetting';
 
 // The regular sizes fit a 360 pt screen, and the compact sizes a 320 pt screen.
-const REGULAR_SIZES = { joystick: 200, throttle: 248, steering: 192, button: 120 };
-const COMPACT_SIZES = { joystick: 176, throttle: 216, steering: 168, button: 104 };
+const REGULAR_SIZES = { height: 248, joystick: 196, steering: 192, button: 120 };
+const COMPACT_SIZES = { height: 228, joystick: 176, steering: 168, button: 104 };
 
-/** Lays out the selected controls: speed under the left thumb, steering and `shutter` under the right. */
-export function DriveControls({
-  shutter,
-  ...controlProps
-}: DriveControlProps & { shutter: ReactNode }): ReactElement {
+interface Props extends DriveControlProps {
+  photoBar: ReactNode;
+  shutter: ReactNode;
+}
+
+/** Puts the speed control under the left thumb, and the steering and the shutter under the right. */
+export function DriveControls({ photoBar, shutter, ...controlProps }: Props): ReactElement {
   const [layout] = useSetting('controlLayout');
   const sizes = useIsCompact() ? COMPACT_SIZES : REGULAR_SIZES;
-  const hasSteering = layout !== 'joystick';
 
   return (
-    <View style={[styles.row, { height: sizes.joystick }]}>
+    <View style={[styles.controls, { height: sizes.height }]}>
       {layout === 'joystick' && (
         <StickControl {...controlProps} controlId="joystick" width={sizes.joystick} height={sizes.joystick} />
       )}
       {layout === 'throttle' && (
-        <StickControl {...controlProps} controlId="throttle" width={TRACK_THICKNESS} height={sizes.throttle} />
+        <StickControl {...controlProps} controlId="throttle" width={TRACK_THICKNESS} height={sizes.height} />
       )}
       {layout === 'button' && <ForwardButton {...controlProps} size={sizes.button} />}
-      <View style={[styles.column, hasSteering && styles.columnWithSteering]}>
-        {shutter}
-        {hasSteering && (
+      <View style={styles.rightColumn}>
+        {photoBar}
+        <View style={styles.shutter}>{shutter}</View>
+        {layout !== 'joystick' && (
           <StickControl {...controlProps} controlId="steering" width={sizes.steering} height={TRACK_THICKNESS} />
         )}
       </View>
@@ -42,7 +45,14 @@ export function DriveControls({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
-  column: { alignSelf: 'stretch', alignItems: 'flex-end', justifyContent: 'center' },
-  columnWithSteering: { justifyContent: 'space-between' },
+  controls: { alignItems: 'flex-start', justifyContent: 'flex-end' },
+  rightColumn: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  shutter: { flex: 1, justifyContent: 'center', marginRight: SPACING.xs },
 });

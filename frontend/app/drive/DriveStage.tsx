@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { LockCard } from './LockCard';
+import { StatusToast } from './StatusToast';
+import type { StatusMessage } from './useStatusMessage';
+
+import { PlayScene } from '@/components/art/PlayScene';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useSelectedPet } from '@/hooks/usePets';
+import type { DriveLock } from '@/lib/driveLock';
+
+const MIN_HEIGHT_FOR_LARGE_ART = 270;
+
+const CAMERA_NOTES = {
+  off: { title: 'The camera is off', text: 'You can still drive. Tap the shutter to turn it on.' },
+  unavailable: {
+    title: 'The camera isn’t available',
+    text: 'You can still drive. Another app may be using it.',
+  },
+};
+
+export type CameraProblem = keyof typeof CAMERA_NOTES;
+
+interface Props {
+  lock: DriveLock | null;
+  cameraProblem: CameraProblem | null;
+  message: StatusMessage | null;
+}
+
+/** The area between the header and the controls. It is empty while nothing needs explaining. */
+export function DriveStage({ lock, cameraProblem, message }: Props): ReactElement {
+  const [pet] = useSelectedPet();
+  const [isTall, setIsTall] = useState(false);
+  return (
+    <View
+      style={styles.stage}
+      onLayout={({ nativeEvent }) => setIsTall(nativeEvent.layout.height >= MIN_HEIGHT_FOR_LARGE_ART)}
+    >
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        {lock && <LockCard lock={lock} hasArt={isTall} />}
+        {!lock && cameraProblem && (
+          <>
+            <PlayScene species={pet?.species ?? 'cat'} size={isTall ? 160 : 88} />
+            <Text role="heading" variant="heading" isCentered style={styles.title}>
+              {CAMERA_NOTES[cameraProblem].title}
+            </Text>
+            <Text variant="label" color="textMuted" isCentered>
+              {CAMERA_NOTES[cameraProblem].text}
+            </Text>
+          </>
+        )}
+      </ScrollView>
+      {message && <StatusToast {...message} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACING.sm,
+  },
+  title: { marginTop: SPACING.sm, marginBottom: SPACING.xs },
+});
