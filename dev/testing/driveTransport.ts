@@ -9,9 +9,9 @@ export function createRecordingTransport() {
     maxInFlightCount: 0,
     frames: [] as { left: number; right: number; writtenAtMs: number }[],
     setConnected(isConnected) {
- transport.isConnected = isConnected;
- if (!isConnected) transport.isRobotMoving = false;
-},
+      transport.isConnected = isConnected;
+      if (!isConnected) transport.isRobotMoving = false;
+    },
     async writeDriveFrame(left, right) {
       if (!transport.isConnected) throw new Error('The link is closed');
       transport.frames.push({ left, right, writtenAtMs: performance.now() });

@@ -17,14 +17,23 @@ describe('getDragOrigin', () => {
 
 describe('getDragInput', () => {
   it('maps up to forward and right to clockwise', () => {
-    expect(getDragInput({ x: 102, y: 67 }, CENTER, JOYSTICK)).toEqual({ throttle: 0.5, steering: 0.2 });
+    expect(getDragInput({ x: 102, y: 67 }, CENTER, JOYSTICK)).toEqual({
+      throttle: 0.5,
+      steering: 0.2,
+    });
   });
 
   it('keeps the direction of a thumb that leaves the track', () => {
-    expect(getDragInput({ x: 392, y: 492 }, CENTER, JOYSTICK)).toEqual({ throttle: -0.8, steering: 0.6 });
+    expect(getDragInput({ x: 392, y: 492 }, CENTER, JOYSTICK)).toEqual({
+      throttle: -0.8,
+      steering: 0.6,
+    });
   });
 
   it('ignores movement across a slider', () => {
-    expect(getDragInput({ x: 300, y: 42 }, { x: 42, y: 92 }, THROTTLE)).toEqual({ throttle: 1, steering: 0 });
+    expect(getDragInput({ x: 300, y: 42 }, { x: 42, y: 92 }, THROTTLE)).toEqual({
+      throttle: 1,
+      steering: 0,
+    });
   });
 });

@@ -15,5 +15,7 @@ it('treats a scan as out of range', () => {
 });
 
 it('returns the reason of a disconnection', () => {
-  expect(getDriveLock({ status: 'disconnected', reason: 'bluetoothOff' }, null)).toBe('bluetoothOff');
+  expect(getDriveLock({ status: 'disconnected', reason: 'bluetoothOff' }, null)).toBe(
+    'bluetoothOff',
+  );
 });

@@ -24,7 +24,10 @@ describe('mixInputs', () => {
   });
 
   it('drives straight while the steering is inside the dead zone', () => {
-    expect(mixInputs([forward, { throttle: 0, steering: 0.08 }], 60)).toEqual({ left: 60, right: 60 });
+    expect(mixInputs([forward, { throttle: 0, steering: 0.08 }], 60)).toEqual({
+      left: 60,
+      right: 60,
+    });
   });
 
   it('keeps the outer wheel within maxSpeed in a curve', () => {
@@ -33,9 +36,12 @@ describe('mixInputs', () => {
 });
 
 describe('getMaxSpeed', () => {
-  it.each(['joystick', 'throttle'] as const)('applies the speed limit to the %s layout', (layout) => {
-    expect(getMaxSpeed(layout, 75)).toBe(75);
-  });
+  it.each(['joystick', 'throttle'] as const)(
+    'applies the speed limit to the %s layout',
+    (layout) => {
+      expect(getMaxSpeed(layout, 75)).toBe(75);
+    },
+  );
 
   it('ignores the speed limit in the button layout', () => {
     expect(getMaxSpeed('button', 50)).toBe(60);

@@ -27,17 +27,32 @@ export function DriveControls({ photoBar, shutter, ...controlProps }: Props): Re
   return (
     <View style={[styles.controls, { height: sizes.height }]}>
       {layout === 'joystick' && (
-        <StickControl {...controlProps} controlId="joystick" width={sizes.joystick} height={sizes.joystick} />
+        <StickControl
+          {...controlProps}
+          controlId="joystick"
+          width={sizes.joystick}
+          height={sizes.joystick}
+        />
       )}
       {layout === 'throttle' && (
-        <StickControl {...controlProps} controlId="throttle" width={TRACK_THICKNESS} height={sizes.height} />
+        <StickControl
+          {...controlProps}
+          controlId="throttle"
+          width={TRACK_THICKNESS}
+          height={sizes.height}
+        />
       )}
       {layout === 'button' && <ForwardButton {...controlProps} size={sizes.button} />}
       <View style={styles.rightColumn}>
         {photoBar}
         <View style={styles.shutter}>{shutter}</View>
         {layout !== 'joystick' && (
-          <StickControl {...controlProps} controlId="steering" width={sizes.steering} height={TRACK_THICKNESS} />
+          <StickControl
+            {...controlProps}
+            controlId="steering"
+            width={sizes.steering}
+            height={TRACK_THICKNESS}
+          />
         )}
       </View>
     </View>

@@ -35,11 +35,22 @@ export function DriveDialog({ name, onClose }: Props): ReactElement {
   switch (name) {
     case 'speedLimit':
       return (
-        <OptionDialog title="Speed limit" options={SPEED_LIMIT_OPTIONS} value={speedLimitPct} onChange={setSpeedLimitPct} onClose={onClose} />
+        <OptionDialog
+          title="Speed limit"
+          options={SPEED_LIMIT_OPTIONS}
+          value={speedLimitPct}
+          onChange={setSpeedLimitPct}
+          onClose={onClose}
+        />
       );
     case 'pet':
       return (
-        <PetDialog title="Who’s in the photos?" selectedPetId={pet?.id ?? null} onSelectPet={selectPet} onClose={onClose} />
+        <PetDialog
+          title="Who’s in the photos?"
+          selectedPetId={pet?.id ?? null}
+          onSelectPet={selectPet}
+          onClose={onClose}
+        />
       );
     case 'cameraPermission':
       return (

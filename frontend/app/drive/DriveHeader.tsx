@@ -43,7 +43,14 @@ function ConnectionPill(): ReactElement {
   return (
     <View style={[overlayStyles.pill, styles.connection]}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="labelStrong" isTabular numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3} style={styles.connectionLabel}>
+      <Text
+        variant="labelStrong"
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+        style={styles.connectionLabel}
+      >
         {label}
       </Text>
     </View>

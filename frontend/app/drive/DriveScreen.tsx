@@ -41,32 +41,37 @@ export function DriveScreen(): ReactElement {
 
   function handleShutterPress(): void {
     if (permission.status === 'granted') takePhoto();
-    else if (controller.hasHeldControl()) showMessage('Let go of the controls to turn on the camera.', 'warning');
+    else if (controller.hasHeldControl())
+      showMessage('Let go of the controls to turn on the camera.', 'warning');
     else if (permission.status === 'denied') setDialogName('cameraPermission');
     else permission.requestPermissions();
   }
 
   return (
     <>
-<OverlayTheme>
-      {isFocused && <FocusedScreenEffects />}
-      <DriveBackground isDimmed={lock !== null}>
-        {hasPreview && <CameraView {...previewProps} style={StyleSheet.absoluteFill} />}
-      </DriveBackground>
-      <View style={[styles.content, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <DriveHeader onEditSpeedLimit={() => setDialogName('speedLimit')} />
-        <LayoutToggle />
-        <DriveStage lock={lock} cameraProblem={getCameraProblem(permission.status, hasMountError)} message={message} />
-        <DriveControls
-          controller={controller}
-          isLocked={isLocked}
-          photoBar={<PhotoBar onChangePet={() => setDialogName('pet')} />}
-          shutter={<Shutter onPress={handleShutterPress} />}
-        />
-      </View>
-    </OverlayTheme>
-{dialogName && <DriveDialog name={dialogName} onClose={() => setDialogName(null)} />}
-</>
+      <OverlayTheme>
+        {isFocused && <FocusedScreenEffects />}
+        <DriveBackground isDimmed={lock !== null}>
+          {hasPreview && <CameraView {...previewProps} style={StyleSheet.absoluteFill} />}
+        </DriveBackground>
+        <View style={[styles.content, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+          <DriveHeader onEditSpeedLimit={() => setDialogName('speedLimit')} />
+          <LayoutToggle />
+          <DriveStage
+            lock={lock}
+            cameraProblem={getCameraProblem(permission.status, hasMountError)}
+            message={message}
+          />
+          <DriveControls
+            controller={controller}
+            isLocked={isLocked}
+            photoBar={<PhotoBar onChangePet={() => setDialogName('pet')} />}
+            shutter={<Shutter onPress={handleShutterPress} />}
+          />
+        </View>
+      </OverlayTheme>
+      {dialogName && <DriveDialog name={dialogName} onClose={() => setDialogName(null)} />}
+    </>
   );
 }
 
@@ -77,7 +82,10 @@ function FocusedScreenEffects(): ReactElement {
   return <StatusBar style="light" />;
 }
 
-function getCameraProblem(status: PermissionStatus | null, hasMountError: boolean): CameraProblem | null {
+function getCameraProblem(
+  status: PermissionStatus | null,
+  hasMountError: boolean,
+): CameraProblem | null {
   if (status === 'denied' || status === 'undetermined') return 'off';
   return hasMountError ? 'unavailable' : null;
 }

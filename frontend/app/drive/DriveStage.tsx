@@ -36,7 +36,9 @@ export function DriveStage({ lock, cameraProblem, message }: Props): ReactElemen
   return (
     <View
       style={styles.stage}
-      onLayout={({ nativeEvent }) => setIsTall(nativeEvent.layout.height >= MIN_HEIGHT_FOR_LARGE_ART)}
+      onLayout={({ nativeEvent }) =>
+        setIsTall(nativeEvent.layout.height >= MIN_HEIGHT_FOR_LARGE_ART)
+      }
     >
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {lock && <LockCard lock={lock} hasArt={isTall} />}

@@ -14,7 +14,10 @@ import { DIRECTION_INPUTS } from '@/lib/driveMixing';
 
 const LABEL = 'Hold to go';
 
-export function ForwardButton({ size, ...props }: DriveControlProps & { size: number }): ReactElement {
+export function ForwardButton({
+  size,
+  ...props
+}: DriveControlProps & { size: number }): ReactElement {
   const { accent, accentText } = useTheme().colors;
   const dimensions = { width: size, height: size };
   const { gesture, isPressed } = useDriveControl({
@@ -31,7 +34,11 @@ export function ForwardButton({ size, ...props }: DriveControlProps & { size: nu
 
   return (
     <GestureDetector gesture={gesture}>
-      <View {...screenReaderProps} aria-label={LABEL} style={props.isLocked && overlayStyles.locked}>
+      <View
+        {...screenReaderProps}
+        aria-label={LABEL}
+        style={props.isLocked && overlayStyles.locked}
+      >
         <Animated.View style={[overlayStyles.knob, dimensions, faceStyle]}>
           <Icon name="arrow-up" size={40} color="onAccent" />
           <Text variant="labelStrong" color="onAccent" maxFontSizeMultiplier={1.2}>

@@ -9,8 +9,7 @@ import { OVERLAY_COLORS } from '@/constants/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useHaptic } from '@/hooks/useHaptic';
 import { useSetting } from '@/hooks/useSetting';
-import { CONTROL_LAYOUT_OPTIONS } from '@/lib/driveOptions';
-import type { ControlLayout } from '@/lib/settings';
+import { CONTROL_LAYOUT_LABELS, CONTROL_LAYOUTS, type ControlLayout } from '@/lib/settings';
 
 export function LayoutToggle(): ReactElement {
   const [layout, setLayout] = useSetting('controlLayout');
@@ -23,7 +22,7 @@ export function LayoutToggle(): ReactElement {
 
   return (
     <View role="tablist" aria-label="Control layout" style={[overlayStyles.pill, styles.toggle]}>
-      {CONTROL_LAYOUT_OPTIONS.map(({ label, value }) => (
+      {CONTROL_LAYOUTS.map((value) => (
         <Touchable
           key={value}
           role="tab"
@@ -37,7 +36,7 @@ export function LayoutToggle(): ReactElement {
               color={value === layout ? 'onAccent' : 'text'}
               maxFontSizeMultiplier={1.3}
             >
-              {label}
+              {CONTROL_LAYOUT_LABELS[value]}
             </Text>
           </View>
         </Touchable>

@@ -21,15 +21,51 @@ interface LockContent {
 
 function getLockContent(lock: DriveLock, nickname: string): LockContent {
   const contents: Record<DriveLock, LockContent> = {
-    outOfRange: { face: 'asleep', title: 'Reconnecting…', text: `Move closer to ${nickname}, and check that it’s on and no other phone is connected.` },
-    bluetoothOff: { face: 'asleep', title: 'Bluetooth is off', text: `Turn it on to drive ${nickname}.` },
-    permissionDenied: { face: 'asleep', title: 'Bluetooth is blocked', text: 'Allow it for Pouncer in your phone’s settings.' },
-    bluetoothUnsupported: { face: 'worried', title: 'Can’t connect', text: `${nickname} needs a phone with Bluetooth Low Energy.` },
-    notPaired: { face: 'asleep', title: 'No robot yet', text: 'Pair your robot on Home to drive it.' },
-    unknownProtocol: { face: 'worried', title: 'Update needed', text: 'Update the app to use this robot.' },
-    fault: { face: 'worried', title: 'Robot problem', text: `Check that ${nickname}’s wheels are free, then switch it off and on again.` },
-    lowBattery: { face: 'asleep', title: `Battery below ${DRIVE_MIN_BATTERY_PCT}%`, text: `Charge ${nickname} to drive again.` },
-    playing: { face: 'awake', title: 'Play in progress', text: `Stop the play to drive ${nickname} yourself.` },
+    outOfRange: {
+      face: 'asleep',
+      title: 'Reconnecting…',
+      text: `Move closer to ${nickname}, and check that it’s on and no other phone is connected.`,
+    },
+    bluetoothOff: {
+      face: 'asleep',
+      title: 'Bluetooth is off',
+      text: `Turn it on to drive ${nickname}.`,
+    },
+    permissionDenied: {
+      face: 'asleep',
+      title: 'Bluetooth is blocked',
+      text: 'Allow it for Pouncer in your phone’s settings.',
+    },
+    bluetoothUnsupported: {
+      face: 'worried',
+      title: 'Can’t connect',
+      text: `${nickname} needs a phone with Bluetooth Low Energy.`,
+    },
+    notPaired: {
+      face: 'asleep',
+      title: 'No robot yet',
+      text: 'Pair your robot on Home to drive it.',
+    },
+    unknownProtocol: {
+      face: 'worried',
+      title: 'Update needed',
+      text: 'Update the app to use this robot.',
+    },
+    fault: {
+      face: 'worried',
+      title: 'Robot problem',
+      text: `Check that ${nickname}’s wheels are free, then switch it off and on again.`,
+    },
+    lowBattery: {
+      face: 'asleep',
+      title: `Battery below ${DRIVE_MIN_BATTERY_PCT}%`,
+      text: `Charge ${nickname} to drive again.`,
+    },
+    playing: {
+      face: 'awake',
+      title: 'Play in progress',
+      text: `Stop the play to drive ${nickname} yourself.`,
+    },
   };
   return contents[lock];
 }
@@ -46,14 +82,25 @@ export function LockCard({ lock, hasArt }: { lock: DriveLock; hasArt: boolean })
   return (
     <View style={[overlayStyles.pill, styles.card]}>
       {hasArt && <RobotArt size={80} face={face} />}
-      <Text role="heading" variant={hasArt ? 'title' : 'heading'} isCentered maxFontSizeMultiplier={1.5}>
+      <Text
+        role="heading"
+        variant={hasArt ? 'title' : 'heading'}
+        isCentered
+        maxFontSizeMultiplier={1.5}
+      >
         {title}
       </Text>
       <Text variant="label" color="textMuted" isCentered>
         {text}
       </Text>
       {lock === 'playing' && (
-        <Button label="Stop play" icon="stop" isBusy={isStopPending} onPress={stopPlay} style={styles.action} />
+        <Button
+          label="Stop play"
+          icon="stop"
+          isBusy={isStopPending}
+          onPress={stopPlay}
+          style={styles.action}
+        />
       )}
       {lock === 'permissionDenied' && (
         <Button label="Open settings" onPress={openSystemSettings} style={styles.action} />

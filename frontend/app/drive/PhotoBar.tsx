@@ -22,17 +22,30 @@ export function PhotoBar({ onChangePet }: { onChangePet: () => void }): ReactEle
   return (
     <View style={styles.bar}>
       {pet && (
-        <Touchable aria-label={`Photos of ${pet.name}`} onPress={onChangePet} style={styles.chipTarget}>
+        <Touchable
+          aria-label={`Photos of ${pet.name}`}
+          onPress={onChangePet}
+          style={styles.chipTarget}
+        >
           <View style={[overlayStyles.pill, styles.chip]}>
             <PetAvatar pet={pet} size={26} />
-            <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+            <Text
+              variant="captionStrong"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.name}
+            >
               {pet.name}
             </Text>
             <Icon name="chevron-down" size={14} />
           </View>
         </Touchable>
       )}
-      <Touchable aria-label="Gallery" onPress={() => navigation.navigate('Gallery')} style={styles.thumbnail}>
+      <Touchable
+        aria-label="Gallery"
+        onPress={() => navigation.navigate('Gallery')}
+        style={styles.thumbnail}
+      >
         {latestPhoto ? (
           <PhotoImage photo={latestPhoto} style={StyleSheet.absoluteFill} />
         ) : (

@@ -1,6 +1,3 @@
-import { act, screen } from '@testing-library/react-native';
-
-import { createPhotoRepository } from '@/services/database/photoRepository';
 import { setAppState } from '@dev/testing/appState';
 import { mockCamera } from '@dev/testing/camera';
 import { getSpeedChanges, openDrive } from '@dev/testing/driveApp';
@@ -8,6 +5,9 @@ import { holdControl, pressShutter } from '@dev/testing/driveGestures';
 import { createPairedPhone } from '@dev/testing/pairedPhone';
 import { advanceTime, pressButton, pressControl } from '@dev/testing/renderApp';
 import { buildPet } from '@dev/testing/testDatabase';
+import { act, screen } from '@testing-library/react-native';
+
+import { createPhotoRepository } from '@/services/database/photoRepository';
 
 jest.mock('expo-camera', () => jest.requireActual('@dev/testing/camera'));
 
@@ -140,7 +140,10 @@ describe('preview', () => {
 
 describe('permissions', () => {
   it('requests both on opening, so that the first photo reaches the library', async () => {
-    const phone = await openDriveWith({ cameraPermission: 'undetermined', photoLibraryPermission: 'undetermined' });
+    const phone = await openDriveWith({
+      cameraPermission: 'undetermined',
+      photoLibraryPermission: 'undetermined',
+    });
 
     await pressShutter();
 
@@ -159,7 +162,11 @@ describe('permissions', () => {
   it('does not request the library while a control is held', async () => {
     const phone = await createPairedPhone();
     const { permission } = phone.adapters.photoLibrary;
-    jest.spyOn(permission, 'getStatus').mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 500, 'undetermined')));
+    jest
+      .spyOn(permission, 'getStatus')
+      .mockImplementationOnce(
+        () => new Promise((resolve) => setTimeout(resolve, 500, 'undetermined')),
+      );
     jest.spyOn(permission, 'request');
     await openDrive(phone);
 

@@ -1,17 +1,17 @@
+import { emitAppStateEvent, setAppState } from '@dev/testing/appState';
+import { getSpeedChanges, openDrive } from '@dev/testing/driveApp';
+import { FAR_AHEAD, FAR_RIGHT, holdControl, pressShutter } from '@dev/testing/driveGestures';
+import { createPairedPhone } from '@dev/testing/pairedPhone';
+import { advanceTime, pressButton, pressControl, pressTab } from '@dev/testing/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import * as driveControlHook from './useDriveControl';
 import * as driveControllerHook from './useDriveController';
 
+import { DEFAULT_SETTINGS } from '@/lib/settings';
 import { encodeCommand } from '@/services/robot/protocol/codec';
 import { saveSettings } from '@/services/settingsStorage';
-import { DEFAULT_SETTINGS } from '@/lib/settings';
-import { emitAppStateEvent, setAppState } from '@dev/testing/appState';
-import { getSpeedChanges, openDrive } from '@dev/testing/driveApp';
-import { FAR_AHEAD, FAR_RIGHT, holdControl, pressShutter } from '@dev/testing/driveGestures';
-import { createPairedPhone } from '@dev/testing/pairedPhone';
-import { advanceTime, pressButton, pressControl, pressTab } from '@dev/testing/renderApp';
 
 jest.mock('expo-camera', () => jest.requireActual('@dev/testing/camera'));
 
@@ -76,7 +76,8 @@ describe('layouts', () => {
     const controlRenders = jest.spyOn(driveControlHook, 'useDriveControl');
     const phone = await openDrive();
     await advanceTime(1_000);
-    const getRenderCounts = () => [screenRenders, controlRenders].map((spy) => spy.mock.calls.length);
+    const getRenderCounts = () =>
+      [screenRenders, controlRenders].map((spy) => spy.mock.calls.length);
     const countsBeforeDrag = getRenderCounts();
 
     const thumb = await holdForward('joystick');
@@ -168,7 +169,12 @@ describe('locks', () => {
 
   it('unlocks after "Stop play"', async () => {
     const phone = await openDrive();
-    const command = { name: 'startPlay', playId: 7, intensity: 'normal', durationSec: 300 } as const;
+    const command = {
+      name: 'startPlay',
+      playId: 7,
+      intensity: 'normal',
+      durationSec: 300,
+    } as const;
     act(() => phone.robot.receiveCommand(encodeCommand(command, 1)));
     await advanceTime(600);
 
@@ -183,7 +189,11 @@ describe('locks', () => {
 describe('haptics', () => {
   async function countHapticsOfThreePresses(isVibrationEnabled) {
     const phone = await createPairedPhone();
-    await saveSettings(phone.userId, { ...DEFAULT_SETTINGS, controlLayout: 'button', isVibrationEnabled });
+    await saveSettings(phone.userId, {
+      ...DEFAULT_SETTINGS,
+      controlLayout: 'button',
+      isVibrationEnabled,
+    });
     await openDrive(phone);
     phone.device.setState({ hapticCount: 0 });
 
@@ -210,7 +220,9 @@ it.each([
 ])('drives and stops on the screen-reader action "%s"', async (actionName, expectedSpeeds) => {
   const phone = await openDrive();
 
-  fireEvent(screen.getByRole('button', { name: 'Joystick' }), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('button', { name: 'Joystick' }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
   await advanceTime(600);
 
   expect(getSpeedChanges(phone).slice(-2)).toEqual([expectedSpeeds, '0/0']);

@@ -41,7 +41,10 @@ export function useCameraPermission(controller: DriveController): CameraPermissi
     () =>
       subscribeToForeground((isForeground) => {
         if (!isForeground) return;
-        runInBackground('Reading the camera permission', cameraPermission.getStatus().then(setStatus));
+        runInBackground(
+          'Reading the camera permission',
+          cameraPermission.getStatus().then(setStatus),
+        );
       }),
     [cameraPermission],
   );

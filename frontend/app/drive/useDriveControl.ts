@@ -100,4 +100,3 @@ export function useDriveControl(options: Options): DriveControl {
 
   return { gesture, throttle, steering, isPressed };
 }
-

@@ -1,9 +1,9 @@
+import { createRecordingTransport } from '@dev/testing/driveTransport';
 import fc from 'fast-check';
 
 import { DriveController } from './driveController';
 
 import { isStop } from '@/lib/driveMixing';
-import { createRecordingTransport } from '@dev/testing/driveTransport';
 
 const PARAMETERS = { seed: 20_270_110, numRuns: 300 };
 const MAX_LATENCY_MS = 600;
@@ -91,7 +91,10 @@ it('keeps at most one write in flight', () =>
 
 // A cancelled gesture reaches the controller as a release, and a blur as `stop`.
 it.each([
-  ['a release or cancel', [...CONTROL_IDS, 'screenReader'].map((controlId) => ({ name: 'release', controlId }))],
+  [
+    'a release or cancel',
+    [...CONTROL_IDS, 'screenReader'].map((controlId) => ({ name: 'release', controlId })),
+  ],
   ['a blur', [{ name: 'stop' }]],
   ['a lock', [{ name: 'lock', isLocked: true }]],
 ])('ends %s in a stop frame or a disconnect, with no motion after it', (_name, endingSteps) => {

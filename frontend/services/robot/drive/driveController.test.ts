@@ -1,7 +1,8 @@
+import { createRecordingTransport } from '@dev/testing/driveTransport';
+
 import { DriveController } from './driveController';
 
 import { DIRECTION_INPUTS } from '@/lib/driveMixing';
-import { createRecordingTransport } from '@dev/testing/driveTransport';
 
 const { forward, back, right } = DIRECTION_INPUTS;
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
