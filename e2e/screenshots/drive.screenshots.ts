@@ -51,7 +51,7 @@ test('drive locks and camera problems', async ({ page, captureScreen }) => {
   await pairRobot(page, 'Captain Thunderwheel');
   await installRoomCamera(page);
   await startPlay(page);
-  await getButton(page, /^(Back|Close|Minimi[sz]e)/).click();
+  await getButton(page, 'Close and keep playing').click();
   await openDrive(page);
   await waitForPreview(page);
   await captureState('Play in progress', 'drive-playing');

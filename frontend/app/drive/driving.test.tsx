@@ -100,7 +100,7 @@ describe('stopping', () => {
     ['a dialog opens', () => pressButton('Speed limit: 100%')],
     ['Gallery opens', () => pressButton('Gallery')],
     ['Drive closes', () => pressButton('Close')],
-    ['the app becomes inactive', () => act(() => setAppState('inactive'))],
+    ['the app becomes inactive', () => act(async () => setAppState('inactive'))],
     ...(Platform.OS === 'android'
       ? [['the window loses focus', () => act(() => emitAppStateEvent('blur'))] as const]
       : []),

@@ -1,5 +1,5 @@
 import { createRecordingTransport } from '@dev/testing/driveTransport';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DriveController } from './driveController';
 
