@@ -1,4 +1,4 @@
-import type { DiaryEntry, LocalDate, PlaySession } from './models';
+import type { DiaryEntry, LocalDate, Mood, PlaySession } from './models';
 import { countCharacters } from './text';
 
 import { OWNER_NOTE_MAX_LENGTH } from '@/constants/limits';
@@ -46,6 +46,16 @@ export function groupEntriesByDay(entries: DiaryEntryDetails[]): DiaryListItem[]
 /** Returns whether the robot's summary can still replace the entry's text, mood and counters. */
 export function isProvisional(entry: Pick<PlaySession, 'interruptionReason'>): boolean {
   return entry.interruptionReason === 'linkLost';
+}
+
+/** Returns whether the link returned while the robot was still playing, which hides the entry. */
+export function isPlayResumed(entry: Pick<PlaySession, 'state'>): boolean {
+  return entry.state === 'running';
+}
+
+/** Returns the mood once the entry's counters are final. */
+export function getShownMood(entry: DiaryEntryDetails): Mood | undefined {
+  return isProvisional(entry) || isPlayResumed(entry) ? undefined : entry.mood;
 }
 
 /** Returns the number of characters by which `note` exceeds the limit, or 0. */

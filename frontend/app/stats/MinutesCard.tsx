@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GoalLegend } from './GoalLine';
+import { MinutesChart } from './MinutesChart';
+import { PREVIOUS_PERIOD_LABELS, RANGE_LABELS } from './rangeLabels';
+
+import { PlayScene } from '@/components/art/PlayScene';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import type { Pet } from '@/lib/models';
+import { formatCount } from '@/lib/quantities';
+import { getChangePct, STATS_RANGES, type Stats } from '@/lib/stats';
+import { formatPeriod } from '@/lib/statsChart';
+
+export function MinutesCard({ pet, stats }: { pet: Pet; stats: Stats }): ReactElement {
+  const { range, period, totalMin, previousTotalMin, playSessionCount } = stats;
+  const goalMin = STATS_RANGES[range].unit === 'day' ? pet.dailyGoalMin : undefined;
+  const changePct = getChangePct(stats);
+
+  return (
+    <Card>
+      <Text variant="label" color="textMuted">
+        {formatPeriod(period)}
+      </Text>
+      <View style={styles.row}>
+        <Text variant="display">
+          {totalMin.toLocaleString()}
+          <Text variant="bodyStrong"> min of play</Text>
+        </Text>
+        {changePct !== null && <ChangeChip changePct={changePct} />}
+      </View>
+      {changePct !== null && (
+        <Text variant="caption" color="textMuted">
+          Compared with {previousTotalMin.toLocaleString()} min in {PREVIOUS_PERIOD_LABELS[range]}
+        </Text>
+      )}
+      {playSessionCount === 0 ? (
+        <View style={styles.empty}>
+          <EmptyState
+            illustration={<PlayScene species={pet.species} size={96} mood="calm" />}
+            title={`No play in these ${RANGE_LABELS[range]}`}
+            message={`Start Play mode from Home, and ${pet.name}’s minutes show up here.`}
+          />
+        </View>
+      ) : (
+        <>
+          {/* The key clears the selected bar when the bars stand for other dates or another pet. */}
+          <MinutesChart key={`${pet.id}/${period.firstDate}`} stats={stats} goalMin={goalMin} />
+          <View style={styles.row}>
+            <Text variant="caption" color="textMuted">
+              {formatCount(playSessionCount, 'session')} · Tap a bar
+            </Text>
+            {goalMin !== undefined && <GoalLegend goalMin={goalMin} />}
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+function ChangeChip({ changePct }: { changePct: number }): ReactElement {
+  if (changePct > 0) return <Chip label={`Up ${changePct}%`} icon="arrow-up" tone="success" />;
+  if (changePct < 0) return <Chip label={`Down ${-changePct}%`} icon="arrow-down" tone="neutral" />;
+  return <Chip label="About the same" icon="reorder-two" tone="neutral" />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  empty: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+});
