@@ -57,6 +57,11 @@ export function DeleteEntryDialog({ entry, onDeleted, onClose }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  option: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  option: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   label: { flex: 1 },
 });

@@ -28,7 +28,11 @@ export function EmptyDiary({ pet }: { pet?: Pet }): ReactElement {
       message={`After each play with the robot, ${author?.name ?? 'your pet'} writes a page here.`}
     >
       {!isRobotPaired && (
-        <Button label="Pair robot" icon="bluetooth" onPress={() => navigation.navigate('PairRobot')} />
+        <Button
+          label="Pair robot"
+          icon="bluetooth"
+          onPress={() => navigation.navigate('PairRobot')}
+        />
       )}
       {isRobotPaired && isRobotIdle && (
         <Button label="Play mode" icon="play" onPress={openPlaySetup} />

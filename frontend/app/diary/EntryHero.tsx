@@ -32,7 +32,11 @@ export function EntryHero({ entry, pet }: { entry: DiaryEntryDetails; pet: Pet }
         ]}
       >
         <View style={styles.chips}>
-          {isResumed ? <Chip label="Playing" icon="play" tone="accent" /> : <EntryChip entry={entry} />}
+          {isResumed ? (
+            <Chip label="Playing" icon="play" tone="accent" />
+          ) : (
+            <EntryChip entry={entry} />
+          )}
           {isCutShort && mood && <MoodChip mood={mood} />}
         </View>
         <Text variant={isCutShort ? 'bodyStrong' : 'heading'}>
@@ -47,7 +51,12 @@ export function EntryHero({ entry, pet }: { entry: DiaryEntryDetails; pet: Pet }
 }
 
 const styles = StyleSheet.create({
-  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-end', marginLeft: -SPACING.sm },
+  row: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    marginLeft: -SPACING.sm,
+  },
   column: { alignSelf: 'stretch', alignItems: 'center' },
   bubble: { padding: SPACING.lg, borderRadius: SPACING.screen, gap: SPACING.sm },
   bubbleBeside: { flex: 1, borderBottomLeftRadius: SPACING.xs },

@@ -53,7 +53,12 @@ export function NoteField({ entry, isGuardEnabled }: Props): ReactElement {
         }
         style={styles.input}
       />
-      <Text variant="label" color={isUnsaved ? 'danger' : 'textMuted'} isTabular style={styles.status}>
+      <Text
+        variant="label"
+        color={isUnsaved ? 'danger' : 'textMuted'}
+        isTabular
+        style={styles.status}
+      >
         {note !== '' && (isUnsaved ? 'Not saved · ' : 'Saved · ')}
         {countCharacters(note)}/{OWNER_NOTE_MAX_LENGTH}
       </Text>

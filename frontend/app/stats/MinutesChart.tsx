@@ -77,7 +77,8 @@ export function MinutesChart({ stats, goalMin }: Props): ReactElement {
           selectionAnimation={false}
           tooltip={false}
           interaction={{
-            onSelect: ({ dataIndex, position }) => setSelection({ index: dataIndex, x: position.x }),
+            onSelect: ({ dataIndex, position }) =>
+              setSelection({ index: dataIndex, x: position.x }),
             onDeselect: () => setSelection(null),
           }}
           accessibilityLabel={describeChart(stats)}
@@ -91,7 +92,11 @@ export function MinutesChart({ stats, goalMin }: Props): ReactElement {
         />
       )}
       {selectedBar && (
-        <BarTooltip text={describeBar(range, selectedBar)} centerX={selection.x} chartWidth={width} />
+        <BarTooltip
+          text={describeBar(range, selectedBar)}
+          centerX={selection.x}
+          chartWidth={width}
+        />
       )}
     </View>
   );
