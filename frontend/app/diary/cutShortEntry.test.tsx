@@ -63,7 +63,7 @@ describe('a provisional entry of the paired robot', () => {
     await pressButton('Play mode');
     await pressButton('Start playing');
     await advanceTime(5000);
-    await pressButton(/Minimi|Close|Back/);
+    await pressButton('Close and keep playing');
     act(() => phone.robot.update({ isInRange: false }));
     await advanceTime(70_000);
     await openEntry();
