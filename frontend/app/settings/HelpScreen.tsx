@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import type { RootScreenProps } from '@/app/navigation/routes';
 import { BackButton } from '@/components/ui/BackButton';
+import { Button } from '@/components/ui/Button';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { TopicCard, type TopicCardProps } from '@/components/ui/TopicCard';
 import { DRIVE_MIN_BATTERY_PCT, PLAY_MIN_BATTERY_PCT } from '@/constants/limits';
@@ -33,12 +35,18 @@ const TOPICS: TopicCardProps[] = [
   },
 ];
 
-export function HelpScreen(): ReactElement {
+export function HelpScreen({ navigation }: RootScreenProps<'Help'>): ReactElement {
   return (
     <ScrollScreen title="Help" headerLeft={<BackButton />}>
       {TOPICS.map((topic) => (
         <TopicCard key={topic.title} {...topic} />
       ))}
+      <Button
+        label="Go to backups"
+        variant="secondary"
+        icon="archive-outline"
+        onPress={() => navigation.navigate('Backup')}
+      />
     </ScrollScreen>
   );
 }

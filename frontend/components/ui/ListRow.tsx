@@ -57,7 +57,7 @@ export function ListRow({
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable aria-label={value && `${label}, ${value}`} onPress={onPress} style={styles.row}>
       {content}
       <Icon name="chevron-forward" size={18} color="textMuted" />
     </Touchable>
