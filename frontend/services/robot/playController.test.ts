@@ -172,6 +172,15 @@ describe('a running play', () => {
     expect(robot.getSnapshot().summaries).toMatchObject([{ outcome: 'stopped' }]);
   });
 
+  it('stops the robot although the stop cannot be saved', async () => {
+    jest.spyOn(app.database, 'write').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await expect(app.services.stopPlay()).rejects.toThrow('SQLITE_FULL');
+    await advanceTime(0);
+
+    expect(robot.getSnapshot().play).toBeNull();
+  });
+
   it.each([
     ['a short frame', [1, 1, 50]],
     ['a battery level above 100', [1, 0, 101, ...Array(14).fill(0)]],

@@ -35,8 +35,8 @@ export class PlayController {
   private robotId: string | null = null;
   private link: RobotLink | null = null;
   private pendingStart: PendingStart | null = null;
-  /** A play with no record here that the user has asked to stop. */
-  private unknownPlayIdToStop: number | null = null;
+  /** A pending stop that is not in the database: the play has no record, or the write failed. */
+  private unsavedStopPlayId: number | null = null;
   /** The latest telemetry frame can still show this play for a moment after its end. */
   private endedPlayId: number | null = null;
 
@@ -80,9 +80,8 @@ export class PlayController {
     this.pendingStart = start;
     this.publish();
     try {
-      return (await this.sendStart(start, request))
-        ? await this.waitForStart(start)
-        : 'notConnected';
+      const isSent = await this.sendStart(start, request);
+      return isSent ? await this.waitForStart(start) : 'notConnected';
     } finally {
       this.pendingStart = null;
       this.publish();
@@ -93,8 +92,9 @@ export class PlayController {
     const play = this.getPlayState();
     const playSession =
       play.status === 'running' ? play.playSession : this.findProvisionalPlaySession();
-    if (play.status === 'unknownPlay') this.unknownPlayIdToStop = this.getUnknownPlayId();
-    else if (playSession) await this.tracker.update(playSession.id, requestStop);
+    if (play.status !== 'unknownPlay' && playSession) return this.stopPlaySession(playSession);
+
+    this.unsavedStopPlayId = this.getUnknownPlayId() ?? this.unsavedStopPlayId;
     this.publish();
     runInBackground('Stop play', this.reconcile());
   }
@@ -106,8 +106,7 @@ export class PlayController {
     );
     if (!playSession || (petId && playSession.petId !== petId)) return;
 
-    await this.tracker.update(playSession.id, requestStop);
-    runInBackground('Stop play', this.reconcile());
+    await this.stopPlaySession(playSession);
     await this.waitUntil(() => !this.tracker.find(playSession.id), STOP_AND_RECONCILE_TIMEOUT_MS);
   }
 
@@ -117,10 +116,22 @@ export class PlayController {
     this.timeoutMonitor.dispose();
   }
 
+  private async stopPlaySession({ id, playId }: PlaySession): Promise<void> {
+    try {
+      await this.tracker.update(id, requestStop);
+    } catch (error) {
+      // A full disk must not keep the robot moving.
+      this.unsavedStopPlayId = playId;
+      throw error;
+    } finally {
+      runInBackground('Stop play', this.reconcile());
+    }
+  }
+
   /** Inserts the row and sends the command. Resolves to false if there is no link for it. */
   private async sendStart(start: PendingStart, request: PlayRequest): Promise<boolean> {
-    await this.commandMutex.acquire();
-    let response: Promise<void> = Promise.resolve();
+    const release = await this.commandMutex.acquire();
+    let exchange: Promise<void> = Promise.resolve();
     try {
       const { link, robotId } = this;
       if (!link || !robotId) return false;
@@ -129,13 +140,11 @@ export class PlayController {
       const playId = parseInt(id.slice(0, 8), 16) || 1;
       const playSession = createPlaySession({ ...request, id, robotId, playId }, Date.now());
       await this.tracker.insert(playSession);
-      response = this.exchangeStartCommand(link, start, playSession);
+      exchange = this.exchangeStartCommand(link, start, playSession);
       return true;
     } finally {
-      runInBackground(
-        'Start play',
-        response.finally(() => this.commandMutex.release()),
-      );
+      // The mutex stays locked until the command ends, which can be after startPlay returns.
+      runInBackground('Start play', exchange.finally(release));
     }
   }
 
@@ -148,9 +157,12 @@ export class PlayController {
     const response = await link.sendCommand({ name: 'startPlay', playId, intensity, durationSec });
     if (!response) return;
     const { status } = response;
-    if (status !== 'ok')
+    if (status === 'ok') {
+      await this.tracker.update(id, acknowledgeStart);
+    } else {
       start.refusal = status === 'lowBattery' || status === 'busy' ? status : 'fault';
-    await this.tracker.update(id, status === 'ok' ? acknowledgeStart : () => null);
+      await this.tracker.update(id, () => null);
+    }
   }
 
   private async waitForStart(start: PendingStart): Promise<StartPlayResult> {
@@ -171,9 +183,9 @@ export class PlayController {
     const { link } = this;
     if (!link || this.commandMutex.isLocked()) return;
     await this.commandMutex.runExclusive(async () => {
-      if (this.unknownPlayIdToStop !== null) {
-        if (!(await this.sendStop(link, this.unknownPlayIdToStop))) return;
-        this.unknownPlayIdToStop = null;
+      if (this.unsavedStopPlayId !== null) {
+        if (!(await this.sendStop(link, this.unsavedStopPlayId))) return;
+        this.unsavedStopPlayId = null;
       }
       for (const playSession of this.listPlaySessions()) {
         if (!(await this.reconcilePlaySession(link, playSession))) return;
@@ -230,7 +242,7 @@ export class PlayController {
     if (this.pendingStart) return { status: 'starting' };
     const unknownPlayId = this.getUnknownPlayId();
     if (unknownPlayId === null) return { status: 'idle' };
-    return { status: 'unknownPlay', isStopPending: unknownPlayId === this.unknownPlayIdToStop };
+    return { status: 'unknownPlay', isStopPending: unknownPlayId === this.unsavedStopPlayId };
   }
 
   private publish(): void {
