@@ -1,4 +1,6 @@
-from contextlib import AbstractAsyncContextManager
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from functools import partial
 
@@ -15,7 +17,7 @@ QUERY_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 5
 
 # OSError covers refused connections and timeouts.
-OUTAGE_EXCEPTIONS = (OSError, asyncpg.PostgresError, exc.DBAPIError, exc.TimeoutError)
+OUTAGE_EXCEPTIONS = (OSError, asyncpg.PostgresError, exc.DBAPIError)
 
 
 def get_utc_now() -> datetime:
@@ -43,9 +45,9 @@ class Database:
             ),
             pool_size=settings.database_pool_size,
             max_overflow=0,
-            pool_timeout=POOL_TIMEOUT_SECONDS,
             hide_parameters=True,
         )
+        self._free_connections = asyncio.Semaphore(settings.database_pool_size)
         self._transaction_sessions = async_sessionmaker(
             self.engine, class_=AsyncSession, expire_on_commit=False
         )
@@ -53,13 +55,27 @@ class Database:
             self.engine.execution_options(isolation_level="AUTOCOMMIT"), class_=AsyncSession
         )
 
-    def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
-        """Return a session that commits on exit, or rolls back on an exception."""
-        return self._transaction_sessions.begin()
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits on exit, or rolls back on an exception."""
+        async with self._reserve_connection(), self._transaction_sessions.begin() as session:
+            yield session
 
-    def open_read_session(self) -> AsyncSession:
-        """Return a session without the BEGIN and ROLLBACK round trips."""
-        return self._read_sessions()
+    @asynccontextmanager
+    async def open_read_session(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session without the BEGIN and ROLLBACK round trips."""
+        async with self._reserve_connection(), self._read_sessions() as session:
+            yield session
 
     async def aclose(self) -> None:
         await self.engine.dispose()
+
+    @asynccontextmanager
+    async def _reserve_connection(self) -> AsyncIterator[None]:
+        """Wait in arrival order. SQLAlchemy's pool lets new requests starve the waiting ones."""
+        async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+            await self._free_connections.acquire()
+        try:
+            yield
+        finally:
+            self._free_connections.release()

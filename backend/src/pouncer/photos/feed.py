@@ -1,42 +1,56 @@
 """The change feed of an account's photos."""
 
-from sqlmodel import col, select
+from sqlalchemy import select
+from sqlmodel import bindparam, col
 
 from pouncer.accounts.models import Account
 from pouncer.photos.models import PhotoRecord
-from pouncer.photos.schemas import DeletedPhoto, Photo, PhotoFeed, PhotoFeedQuery
+from pouncer.photos.schemas import PhotoFeed, PhotoFeedQuery
 from pouncer.resources import Resources
+
+# Columns instead of entities: building ORM objects costs more than the rest of the request.
+SELECT_CHANGES = (
+    select(
+        col(PhotoRecord.id),
+        col(PhotoRecord.revision),
+        col(PhotoRecord.is_deleted),
+        col(PhotoRecord.pet_id),
+        col(PhotoRecord.taken_at),
+    )
+    .where(
+        col(PhotoRecord.account_id) == bindparam("account_id"),
+        col(PhotoRecord.revision) > bindparam("since_revision"),
+        col(PhotoRecord.revision) <= bindparam("max_revision"),
+    )
+    .order_by(col(PhotoRecord.revision))
+    .limit(bindparam("row_count"))
+)
 
 
 async def read_feed(resources: Resources, account: Account, query: PhotoFeedQuery) -> PhotoFeed:
-    # The upper bound keeps the items consistent with the revision that was read with `account`.
-    statement = (
-        select(PhotoRecord)
-        .where(
-            PhotoRecord.account_id == account.id,
-            PhotoRecord.revision > query.since_revision,
-            PhotoRecord.revision <= account.photo_revision,
-        )
-        .order_by(col(PhotoRecord.revision))
-        .limit(query.limit + 1)
-    )
+    parameters = {
+        "account_id": account.id,
+        "since_revision": query.since_revision,
+        # A change that commits after `account` was read belongs to the next page.
+        "max_revision": account.photo_revision,
+        "row_count": query.limit + 1,
+    }
     async with resources.database.open_read_session() as session:
-        records = (await session.exec(statement)).all()
+        connection = await session.connection()
+        rows = (await connection.execute(SELECT_CHANGES, parameters)).all()
 
     photos_url = resources.settings.build_public_url("/photos")
     items = [
-        DeletedPhoto(id=record.id, revision=record.revision, deleted=True)
-        if record.is_deleted
-        else Photo(
-            id=record.id,
-            revision=record.revision,
-            deleted=False,
-            pet_id=record.pet_id,
-            taken_at=record.taken_at,
-            remote_url=f"{photos_url}/{record.id}",
-        )
-        for record in records[: query.limit]
+        {
+            "id": photo_id,
+            "revision": revision,
+            "deleted": is_deleted,
+            "petId": pet_id,
+            "takenAt": taken_at,
+            "remoteUrl": f"{photos_url}/{photo_id}",
+        }
+        for photo_id, revision, is_deleted, pet_id, taken_at in rows[: query.limit]
     ]
-    has_more = len(records) > query.limit
-    revision = items[-1].revision if has_more else account.photo_revision
-    return PhotoFeed(items=items, revision=revision, has_more=has_more)
+    has_more = len(rows) > query.limit
+    revision = items[-1]["revision"] if has_more else account.photo_revision
+    return PhotoFeed.model_validate({"items": items, "revision": revision, "hasMore": has_more})

@@ -1,0 +1,22 @@
+import asyncio
+from contextlib import aclosing
+
+from sqlmodel import literal, select
+
+from pouncer.config import DatabaseSettings
+from pouncer.database import Database
+
+
+async def test_waiting_sessions_get_a_connection_in_arrival_order(environment):
+    served_clients = []
+
+    async def run_queries(database, client_index):
+        for _ in range(3):
+            async with database.open_read_session() as session:
+                await session.exec(select(literal(1)))
+                served_clients.append(client_index)
+
+    async with aclosing(Database(DatabaseSettings(database_pool_size=1))) as database:
+        await asyncio.gather(*(run_queries(database, index) for index in range(3)))
+
+    assert served_clients == [0, 1, 2] * 3
