@@ -30,6 +30,7 @@ async def lock_resets(session: AsyncSession, email: str) -> list[PasswordReset]:
         select(PasswordReset)
         .where(PasswordReset.email == email)
         .order_by(col(PasswordReset.created_at).desc())
+        .with_for_update()
     )
     return list(await session.exec(statement))
 

@@ -28,7 +28,7 @@ async def send_reset_code(settings: Settings, database: Database, reset_id: UUID
     """
     code = generate_code()
     async with database.begin_transaction() as session:
-        reset = await session.get(PasswordReset, reset_id)
+        reset = await session.get(PasswordReset, reset_id, with_for_update=True)
         if reset is None or reset.expires_at <= get_utc_now():
             return
         account = await find_account_by_email(session, reset.email)

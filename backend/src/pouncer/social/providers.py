@@ -41,7 +41,7 @@ def translate_provider_errors() -> Iterator[None]:
         yield
     except AuthlibBaseError as error:
         raise ProviderError(error.error) from error
-    except (httpx2.HTTPError, ValueError) as error:
+    except (httpx2.HTTPError, RuntimeError, ValueError) as error:
         raise ProviderError(type(error).__name__) from error
 
 
