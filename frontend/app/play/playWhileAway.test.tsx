@@ -49,6 +49,13 @@ it('no longer shows that after the planned end', async () => {
   expect(screen.queryByText('Mochi may still be playing')).not.toBeOnTheScreen();
 });
 
+it('applies a stop from Home when the robot reconnects', async () => {
+  await pressButton('Stop when reconnected');
+  await relaunchAtMinute(10, { isInRange: true });
+
+  expect(phone.robot.getSnapshot().summaries).toMatchObject([{ outcome: 'stopped' }]);
+});
+
 it('has one complete entry with the note on a return after 3 hours', async () => {
   await openDiaryEntry();
   await enterText('Your note', NOTE);
@@ -58,7 +65,9 @@ it('has one complete entry with the note on a return after 3 hours', async () =>
   await openDiaryEntry();
 
   const [{ activeSec, interactions }] = phone.robot.getSnapshot().summaries;
-  expect(await listPlaySessions(phone)).toMatchObject([{ state: 'ended', activeSec, interactions }]);
+  expect(await listPlaySessions(phone)).toMatchObject([
+    { state: 'ended', activeSec, interactions },
+  ]);
   expect(screen.getByText(new RegExp(`20 minutes.* ${interactions} times`))).toBeOnTheScreen();
   expect(screen.queryByText(/cut short/i)).not.toBeOnTheScreen();
   expect(screen.getByLabelText('Your note')).toHaveDisplayValue(NOTE);

@@ -9,25 +9,30 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useNow } from '@/hooks/useNow';
 import { usePet } from '@/hooks/usePets';
 import {
   useIsRobotConnected,
   useIsStopPending,
   usePlayStatus,
+  usePlayStore,
   useRemainingSec,
   useRobotNickname,
   useRunningPlayField,
   useStopPlay,
 } from '@/hooks/useRobot';
-import { formatCountdown } from '@/lib/countdown';
+import { formatCountdown, getRemainingSec } from '@/lib/countdown';
+import { formatTime } from '@/lib/dates';
+import type { PlaySession } from '@/lib/models';
 import { formatCount } from '@/lib/quantities';
 
 /** Shows the play that the robot is running. Renders nothing while there is none. */
 export function ActivePlayCard(): ReactElement | null {
   const status = usePlayStatus();
+  const provisionalPlaySession = usePlayStore((snapshot) => snapshot.provisionalPlaySession);
   if (status === 'running') return <RunningPlayCard />;
   if (status === 'unknownPlay') return <UnknownPlayCard />;
-  return null;
+  return provisionalPlaySession && <ProvisionalPlayCard playSession={provisionalPlaySession} />;
 }
 
 function RunningPlayCard(): ReactElement {
@@ -61,6 +66,32 @@ function RunningPlayRow(): ReactElement {
       description={isWaitingForLink ? `${nickname} stops once it reconnects.` : progress}
       trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
     />
+  );
+}
+
+/** Covers the time from the 60 s timeout to the planned end, in which the robot's state is unknown. */
+function ProvisionalPlayCard({ playSession }: { playSession: PlaySession }): ReactElement | null {
+  const { petId, startedAt, plannedMin, isStopPending } = playSession;
+  const pet = usePet(petId);
+  const nickname = useRobotNickname();
+  const stopPlay = useStopPlay();
+  const now = useNow(1000);
+  if (!pet || getRemainingSec(playSession, now) === 0) return null;
+
+  const endTime = formatTime(startedAt + plannedMin * 60_000);
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<IconTile icon={isStopPending ? 'hourglass' : 'home'} />}
+        label={isStopPending ? 'Waiting to stop' : `${pet.name} may still be playing`}
+        description={
+          isStopPending
+            ? `${nickname} stops once it reconnects, or at ${endTime}.`
+            : `Planned until ${endTime}. The diary catches up when you’re back.`
+        }
+      />
+      {!isStopPending && <Button label="Stop when reconnected" variant="text" onPress={stopPlay} />}
+    </Card>
   );
 }
 
