@@ -58,6 +58,10 @@ export class StandInBluetooth implements BluetoothAdapter {
     return this.conditions.permissionKind;
   }
 
+  async hasRequestedPermission(): Promise<boolean> {
+    return this.conditions.permission !== 'undetermined';
+  }
+
   async hasPermission(): Promise<boolean> {
     return this.conditions.permission === 'granted';
   }

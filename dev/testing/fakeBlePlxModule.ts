@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 const STATES = {
   unknown: 'Unknown',
@@ -43,6 +43,8 @@ export function wireBlePlxModule(radio) {
   }
   Object.assign(fakeBlePlxModule, createScanMethods(radio), createConnectionMethods(radio), {
     createClient: jest.fn(() => {
+      // iOS shows its permission prompt when the client is created.
+      if (Platform.OS === 'ios') void radio.requestPermission();
       let previousState = radio.getSnapshot().state;
       radio.subscribe(() => {
         const { state } = radio.getSnapshot();

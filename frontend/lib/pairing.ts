@@ -15,6 +15,8 @@ export type PairingFailure = 'unreachable' | 'unknownProtocol' | 'saveFailed';
 export type PairingState =
   /** The initial state. The system's permission prompt may be showing. */
   | { status: 'preparing' }
+  /** The system has not asked yet. The screen explains the need first. */
+  | { status: 'permissionNeeded'; permissionKind: 'bluetooth' | 'location' }
   /** `location` is for Android 11 and older. */
   | { status: 'permissionDenied'; permissionKind: 'bluetooth' | 'location' }
   | { status: 'locationServicesOff' }

@@ -5,7 +5,7 @@ import { ConnectionFailedStep, NothingFoundStep } from './FailureSteps';
 import { NearbyRobotList } from './NearbyRobotList';
 import { PairedStep } from './PairedStep';
 import { PairingStep } from './PairingStep';
-import { PermissionDeniedStep } from './PermissionSteps';
+import { PermissionDeniedStep, PermissionNeededStep } from './PermissionSteps';
 import { ScanningStep } from './ScanningStep';
 
 import { Button } from '@/components/ui/Button';
@@ -22,6 +22,8 @@ export function PairRobotScreen(): ReactElement {
   switch (state.status) {
     case 'preparing':
       return <PairingStep title="Getting ready…" message="Checking Bluetooth on your phone." />;
+    case 'permissionNeeded':
+      return <PermissionNeededStep {...state} onContinue={pairing.requestPermission} />;
     case 'permissionDenied':
       return <PermissionDeniedStep {...state} />;
     case 'bluetoothOff':

@@ -59,6 +59,15 @@ describe.each(BLUETOOTH_ADAPTERS)('%s adapter', (_name, createAdapter) => {
       expect(listener).not.toHaveBeenCalled();
     });
 
+    it('reports whether the permission has been requested', async () => {
+      radio.update({ permission: 'undetermined' });
+      expect(await adapter.hasRequestedPermission()).toBe(false);
+
+      await adapter.requestPermission();
+
+      expect(await adapter.hasRequestedPermission()).toBe(true);
+    });
+
     it('resolves a granted permission request to true', async () => {
       radio.update({ permission: 'undetermined' });
 

@@ -45,9 +45,11 @@ export interface BluetoothConnection {
   setHighPriority(isHigh: boolean): Promise<void>;
 }
 
-/** A Bluetooth LE central. On iOS, the first method call shows the permission prompt. */
+/** A Bluetooth LE central. On iOS, the first use of the radio shows the permission prompt. */
 export interface BluetoothAdapter {
   getPermissionKind(): BluetoothPermissionKind;
+  /** Resolves to whether `requestPermission` has run on this phone. Never shows a prompt. */
+  hasRequestedPermission(): Promise<boolean>;
   hasPermission(): Promise<boolean>;
   /** Shows the system prompt if the system still allows it. Resolves to whether access is granted. */
   requestPermission(): Promise<boolean>;

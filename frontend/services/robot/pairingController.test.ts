@@ -9,13 +9,39 @@ const NEARBY_ROBOT = { deviceId: 'AA:BB', name: 'Pouncer 7F3A', rssi: -52 };
 
 setUpFakeTimers();
 
+describe.each(BLUETOOTH_ADAPTERS)('first pairing over the %s adapter', (_name, createAdapter) => {
+  let radio, app;
+
+  beforeEach(async () => {
+    radio = createStandInBluetooth([]);
+    radio.update({ permission: 'undetermined' });
+    app = await createRobotHarness({ bluetooth: createAdapter(radio), isPaired: false });
+    app.services.pairing.start();
+    await advanceTime(0);
+  });
+
+  it('waits before the system prompt', () => {
+    expect(app.pairingState.status).toBe('permissionNeeded');
+    expect(radio.getSnapshot().permission).toBe('undetermined');
+  });
+
+  it('scans after requestPermission', async () => {
+    app.services.pairing.requestPermission();
+    await advanceTime(0);
+
+    expect(app.pairingState.status).toBe('scanning');
+  });
+});
+
 describe.each(BLUETOOTH_ADAPTERS)('pairing over the %s adapter', (_name, createAdapter) => {
   let robot, radio, app;
 
   beforeEach(async () => {
     robot = createSimulatedRobot({ deviceId: 'AA:BB' });
     radio = createStandInBluetooth([robot]);
-    app = await createRobotHarness({ robot, bluetooth: createAdapter(radio), isPaired: false });
+    const bluetooth = createAdapter(radio);
+    await bluetooth.requestPermission();
+    app = await createRobotHarness({ robot, bluetooth, isPaired: false });
   });
 
   async function startPairing() {

@@ -17,10 +17,13 @@ import { logError, runInBackground } from '@/services/logger';
 export interface Pairing {
   /**
    * Requests the permission, then scans. Call it when the screen opens, and for "Scan again".
+   * Before the first request on this phone, it stops at `permissionNeeded`.
    * The scan also starts by itself when Bluetooth turns on, or when the user returns from the
    * system settings with the permission granted. With a paired robot, the status becomes `paired`.
    */
   start(): void;
+  /** Continues from `permissionNeeded`. */
+  requestPermission(): void;
   /** Connects to `robot` and pairs it. Also retries after `connectionFailed`. */
   connect(robot: NearbyRobot): void;
   /** In `confirmingMove`, moves the robot to this account. To decline, call `start`. */
@@ -52,6 +55,12 @@ export class PairingController implements Pairing {
     const signal = this.beginOperation();
     if (this.dependencies.hasPairedRobot()) return this.publish({ status: 'paired' }, signal);
     this.publish({ status: 'preparing' }, signal);
+    runInBackground('Start pairing', this.explainOrRequestPermission(signal));
+  };
+
+  readonly requestPermission = (): void => {
+    const signal = this.beginOperation();
+    this.publish({ status: 'preparing' }, signal);
     this.scanIfPermitted(this.dependencies.bluetooth.requestPermission(), signal);
   };
 
@@ -80,6 +89,20 @@ export class PairingController implements Pairing {
     this.operation.abort();
     this.operation = new AbortController();
     return this.operation.signal;
+  }
+
+  private async explainOrRequestPermission(signal: AbortSignal): Promise<void> {
+    const { bluetooth } = this.dependencies;
+    const hasRequested = await bluetooth.hasRequestedPermission().catch((error: unknown) => {
+      logError('Read permission request flag', error);
+      return false;
+    });
+    if (signal.aborted) return;
+    if (hasRequested) return this.requestPermission();
+    this.publish(
+      { status: 'permissionNeeded', permissionKind: bluetooth.getPermissionKind() },
+      signal,
+    );
   }
 
   private scanIfPermitted(permission: Promise<boolean>, signal: AbortSignal): void {

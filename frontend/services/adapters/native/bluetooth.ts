@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 import {
   type BleError,
@@ -22,6 +23,8 @@ import type { Unsubscribe } from '@/services/adapters/types';
 import { logError, runInBackground } from '@/services/logger';
 
 const ANDROID_12_API_LEVEL = 31;
+/** ble-plx cannot read iOS's permission without prompting, so the app records its request. */
+const PERMISSION_REQUESTED_KEY = 'bluetooth/permissionRequested';
 
 const STATES: Record<State, BluetoothState> = {
   [State.Unknown]: 'unknown',
@@ -45,10 +48,19 @@ export function createNativeBluetooth(): BluetoothAdapter {
 
   return {
     getPermissionKind,
+    hasRequestedPermission: async () =>
+      (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) !== null,
     hasPermission: () =>
       Platform.OS === 'android' ? hasAndroidPermissions() : hasIosPermission(getManager()),
-    requestPermission: () =>
-      Platform.OS === 'android' ? requestAndroidPermissions() : hasIosPermission(getManager()),
+    requestPermission() {
+      runInBackground(
+        'Record permission request',
+        AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true'),
+      );
+      return Platform.OS === 'android'
+        ? requestAndroidPermissions()
+        : hasIosPermission(getManager());
+    },
     subscribeToState: (listener) => subscribeToState(getManager(), listener),
     startScan: (serviceUuid, listener) => startScan(getManager(), serviceUuid, listener),
     connect: (deviceId, options) => connectToDevice(getManager(), deviceId, options),
