@@ -1,7 +1,6 @@
-import { getButton, getText, getTextbox, openTab, savePet } from '../support/app';
+import { getButton, getText, getTextbox, openTab, savePet, signUp } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { pairRobot, updateBluetooth, updateRobot } from '../support/robot';
-import { signUp } from '../support/signIn';
 
 const SCAN_DURATION_MS = 15_000;
 const ROBOT_ROW = /Pouncer 7F3A/;

@@ -1,7 +1,6 @@
-import { getButton, getText, savePet } from '../support/app';
+import { getButton, getText, savePet, signUp } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { pairRobot, startPlay, updateBluetooth, updateRobot } from '../support/robot';
-import { signUp } from '../support/signIn';
 
 import { encodeCommand } from '@/services/robot/protocol/codec';
 
