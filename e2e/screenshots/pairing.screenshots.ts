@@ -11,7 +11,11 @@ const BLOCKED_STATES = [
   ['pair-location-off', 'Turn on Location', { permission: 'granted', isLocationServicesOn: false }],
   ['pair-bluetooth-off', 'Turn on Bluetooth', { state: 'poweredOff' }],
   ['pair-unsupported', 'This phone can’t connect', { state: 'unsupported' }],
-  ['pair-permission', 'Let’s find your robot', { permissionKind: 'bluetooth', permission: 'undetermined' }],
+  [
+    'pair-permission',
+    'Let’s find your robot',
+    { permissionKind: 'bluetooth', permission: 'undetermined' },
+  ],
 ] as const;
 
 test.beforeEach(async ({ page }) => {

@@ -12,6 +12,8 @@ import {
 import { advanceTime, launchApp, pressButton, restartApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
+const TELEMETRY_INTERVAL_MS = 500;
+
 let phone;
 
 beforeEach(async () => {
@@ -24,7 +26,7 @@ const queryDiaryNoteField = () => screen.queryByLabelText('Your note');
 
 describe('with a link', () => {
   it('acceptance check 4: the countdown runs and the interaction count follows the robot', async () => {
-    await advanceTime(2 * MINUTE_MS + SECOND_MS / 2);
+    await advanceTime(2 * MINUTE_MS + TELEMETRY_INTERVAL_MS);
 
     const { interactions } = phone.robot.getSnapshot().play;
     expect(interactions).toBeGreaterThan(0);
@@ -57,7 +59,7 @@ describe('with a link', () => {
 
   it('keeps playing when closed, and reopens from Home', async () => {
     await pressButton('Close and keep playing');
-    await advanceTime(MINUTE_MS);
+    await advanceTime(MINUTE_MS + TELEMETRY_INTERVAL_MS);
     await pressButton(/Mochi is playing/);
 
     expect(screen.getByRole('timer')).toHaveTextContent('4:00');

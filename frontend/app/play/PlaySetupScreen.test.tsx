@@ -50,7 +50,10 @@ describe('options', () => {
     await selectDuration(60);
     await pressButton('Start playing');
 
-    expect(phone.robot.getSnapshot().play).toMatchObject({ intensity: 'active', durationSec: 3600 });
+    expect(phone.robot.getSnapshot().play).toMatchObject({
+      intensity: 'active',
+      durationSec: 3600,
+    });
   });
 
   it('starts the play for the chosen pet', async () => {

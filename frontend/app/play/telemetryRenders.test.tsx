@@ -13,6 +13,8 @@ beforeEach(async () => {
   await launchApp(phone);
   await startPlay();
   await advanceTime(10 * SECOND_MS);
+  // The last periodic frame can be a second behind the robot's counters.
+  await sendFrame();
 });
 
 /** Returns the elements that the frame re-rendered, in the whole app. A render creates new props. */
