@@ -21,7 +21,9 @@ export function PairRobotScreen(): ReactElement {
 
   switch (state.status) {
     case 'preparing':
-      return <PairingStep title="Getting ready…" message="Checking Bluetooth on your phone." />;
+      return (
+        <PairingStep isPulsing title="Getting ready…" message="Checking Bluetooth on your phone." />
+      );
     case 'permissionNeeded':
       return <PermissionNeededStep {...state} onContinue={pairing.requestPermission} />;
     case 'permissionDenied':
@@ -60,7 +62,7 @@ export function PairRobotScreen(): ReactElement {
       return (
         <PairingStep
           title="Choose your robot"
-          message="Its name ends like its serial number."
+          message="Tap it to connect. The closest has the strongest signal."
           footer={
             <Button label="Scan again" icon="refresh" variant="secondary" onPress={pairing.start} />
           }
@@ -86,7 +88,7 @@ export function PairRobotScreen(): ReactElement {
           isPulsing
           badge={{ icon: 'bluetooth', tone: 'accent' }}
           title="Connecting…"
-          message={`If your phone asks to pair with ${state.robot.name}, accept.`}
+          message={`Your phone may ask to pair with ${state.robot.name}. Accept to continue.`}
           footer={<Button label="Cancel" variant="secondary" onPress={pairing.start} />}
         />
       );

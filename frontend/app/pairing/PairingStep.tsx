@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { RobotBeacon, type RobotBeaconProps } from './RobotBeacon';
 
@@ -14,15 +14,21 @@ interface Props extends RobotBeaconProps {
   children?: ReactNode;
 }
 
-/** The layout of each state of Pair robot. The picture keeps its position from state to state. */
+/** The layout of each state of Pair robot. */
 export function PairingStep({ title, message, footer, children, ...beacon }: Props): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  // A pulsing picture stays at the top, so that it does not move when a robot appears below it.
+  const isCentered = !children && !beacon.isPulsing;
   return (
     <ScrollScreen title="Pair robot" headerLeft={<BackButton />} footer={footer}>
-      <View>
+      <View style={isCentered && styles.centered}>
         <EmptyState illustration={<RobotBeacon {...beacon} />} title={title} message={message} />
       </View>
       {children}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1 },
+});

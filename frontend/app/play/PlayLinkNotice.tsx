@@ -2,24 +2,19 @@ import type { ReactElement } from 'react';
 
 import { RobotNotice } from '@/components/robot/RobotNotice';
 import { Notice } from '@/components/ui/Notice';
-import {
-  useIsRobotConnected,
-  useIsStopPending,
-  useRobotNickname,
-  useRobotStore,
-} from '@/hooks/useRobot';
+import { useIsStopPending, useRobotNickname, useRobotStore } from '@/hooks/useRobot';
 import { getRobotProblem } from '@/lib/robotStatus';
 
 /** Explains what a lost link means for the running play. */
 export function PlayLinkNotice(): ReactElement | null {
   const nickname = useRobotNickname();
-  const isConnected = useIsRobotConnected();
+  const status = useRobotStore(({ connection }) => connection.status);
   const isStopPending = useIsStopPending();
   const hasProblem = useRobotStore(getRobotProblem) !== null;
 
   if (hasProblem) return <RobotNotice />;
-  if (isConnected) return null;
-  const title = `${nickname} is out of range`;
+  if (status === 'connected') return null;
+  const title = status === 'scanning' ? `Looking for ${nickname}…` : `${nickname} is out of range`;
   return isStopPending ? (
     <Notice
       tone="warning"

@@ -102,6 +102,7 @@ describe('with no link', () => {
     });
 
     it('says that the robot keeps playing', () => {
+      expect(screen.getByText('Zippy is out of range')).toBeOnTheScreen();
       expect(screen.getByText(/It keeps playing on its own/)).toBeOnTheScreen();
     });
 

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DurationPicker } from './DurationPicker';
 import { IntensityOptions } from './IntensityOptions';
@@ -59,10 +60,14 @@ export function PlaySetupScreen({ navigation }: RootScreenProps<'PlaySetup'>): R
         <DurationPicker plannedMin={plannedMin} onChange={setPlannedMin} />
       </Section>
       {!blocker && (
-        <Text variant="label" color="textMuted" isCentered>
+        <Text variant="label" color="textMuted" isCentered style={styles.reassurance}>
           You can head out. {nickname} keeps playing on its own.
         </Text>
       )}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  reassurance: { marginTop: 'auto' },
+});
