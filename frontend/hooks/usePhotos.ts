@@ -1,15 +1,18 @@
 import {
   useInfiniteQuery,
+  useMutation,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { PHOTO_MIME_TYPE } from '@/constants/photos';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useUserServices } from '@/contexts/ServicesContext';
+import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import type { LocalDate, Photo } from '@/lib/models';
 import type { PhotoFile, PhotoVariant, UploadCounts } from '@/lib/photos';
 import type { PhotoCursor, PhotoPage } from '@/services/database/photoRepository';
@@ -39,14 +42,19 @@ export function useDayPhotos(date: LocalDate): UseQueryResult<Photo[]> {
   });
 }
 
+interface PhotoPages {
+  query: UseInfiniteQueryResult<Photo[]>;
+  loadNextPage(): void;
+}
+
 function flattenPages({ pages }: InfiniteData<PhotoPage>): Photo[] {
   return pages.flatMap((page) => page.photos);
 }
 
 /** Returns the loaded pages as one list, newest first. Gallery and the viewer share them. */
-export function usePhotoPages(): UseInfiniteQueryResult<Photo[]> {
+export function usePhotoPages(): PhotoPages {
   const { photos } = useUserServices();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['photos', 'pages'],
     queryFn: ({ pageParam }) => photos.listPhotoPage(pageParam),
     initialPageParam: null as PhotoCursor | null,
@@ -56,6 +64,16 @@ export function usePhotoPages(): UseInfiniteQueryResult<Photo[]> {
     gcTime: 0,
     meta: { tables: ['photos'] },
   });
+
+  // Fetching a page during a refetch would cancel it and keep stale pages, so the request waits.
+  const [isPageRequested, setIsPageRequested] = useState(false);
+  const { isFetching, hasNextPage, fetchNextPage } = query;
+  useEffect(() => {
+    if (!isPageRequested || isFetching || !hasNextPage) return;
+    void fetchNextPage({ cancelRefetch: false }).then(() => setIsPageRequested(false));
+  }, [isPageRequested, isFetching, hasNextPage, fetchNextPage]);
+
+  return { query, loadNextPage: useCallback(() => setIsPageRequested(true), []) };
 }
 
 export function useUploadCounts(): UploadCounts | undefined {
@@ -67,7 +85,44 @@ export function useUploadCounts(): UploadCounts | undefined {
   }).data;
 }
 
-export interface PhotoSource {
+export function useRetryUploads(): () => void {
+  const { photos } = useUserServices();
+  const showSnackbar = useShowSnackbar();
+  const { mutate } = useMutation({
+    mutationFn: photos.retryUploads,
+    onError: () => showSnackbar('Couldn’t restart the uploads. Try again.'),
+  });
+  return () => mutate();
+}
+
+/** `sharePhoto` downloads the original if it is not on the phone, then opens the share sheet. */
+export function useSharePhoto(): { sharePhoto(photoId: string): void; isPreparing: boolean } {
+  const { photos } = useUserServices();
+  const { sharing } = useAdapters();
+  const showSnackbar = useShowSnackbar();
+  const showFailure = (): void => showSnackbar('Couldn’t share the photo. Try again.');
+  const download = useMutation({
+    mutationFn: (photoId: string) => photos.loadPhotoFile(photoId, 'original'),
+    onError: showFailure,
+  });
+  const share = useMutation({
+    mutationFn: (path: string) => sharing.shareFile(path, PHOTO_MIME_TYPE),
+    onError: showFailure,
+  });
+
+  function shareFile(file: PhotoFile): void {
+    if (file.status === 'stored') share.mutate(file.path);
+    else showSnackbar('The full-size photo isn’t on this phone, so it can’t be shared.');
+  }
+
+  return {
+    // A callback passed to `mutate` is dropped on unmount, so no sheet opens over another screen.
+    sharePhoto: (photoId) => download.mutate(photoId, { onSuccess: shareFile }),
+    isPreparing: download.isPending,
+  };
+}
+
+interface PhotoSource {
   /** `error` is a local failure, such as a full disk. */
   status: PhotoFile['status'] | 'loading' | 'error';
   /** Set exactly when `status` is `stored`. */

@@ -18,6 +18,7 @@ export interface UploadCounts {
 }
 
 export interface PhotoRow {
+  key: string;
   /** Set on the first row of a day. */
   headingDate: LocalDate | null;
   photos: Photo[];
@@ -30,7 +31,7 @@ export function groupPhotoRows(photos: Photo[]): PhotoRow[] {
     const rowPhotos = rows.at(-1)?.photos ?? [];
     const isSameDay = rowPhotos[0]?.takenDate === photo.takenDate;
     if (isSameDay && rowPhotos.length < PHOTO_COLUMN_COUNT) rowPhotos.push(photo);
-    else rows.push({ headingDate: isSameDay ? null : photo.takenDate, photos: [photo] });
+    else rows.push({ key: photo.id, headingDate: isSameDay ? null : photo.takenDate, photos: [photo] });
   }
   return rows;
 }

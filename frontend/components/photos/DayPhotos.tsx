@@ -16,8 +16,8 @@ export function DayPhotos({ date }: { date: LocalDate }): ReactElement | null {
   return (
     <Section title="Photos from this day">
       <View style={styles.grid}>
-        {rows.map((row, rowIndex) => (
-          <PhotoGridRow key={rowIndex} photos={row.photos} viewerDate={date} />
+        {rows.map((row) => (
+          <PhotoGridRow key={row.key} photos={row.photos} viewerDate={date} />
         ))}
       </View>
     </Section>

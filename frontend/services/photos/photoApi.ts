@@ -2,6 +2,7 @@ import { PHOTO_TRANSFER_TIMEOUT_MS, THUMBNAIL_TIMEOUT_MS } from '@/constants/pho
 import type { Photo } from '@/lib/models';
 import type { PhotoVariant } from '@/lib/photos';
 import { sendRequest, type ApiClient, type ApiSchemas } from '@/services/api/client';
+import { subscribeToAbort } from '@/services/robot/waiting';
 
 /** Each method rejects with an `ApiError`. */
 export interface PhotoApi {
@@ -19,11 +20,17 @@ const DOWNLOADS = {
 
 /** `disposalSignal` aborts the requests in flight, and all later ones. */
 export function createPhotoApi(client: ApiClient, disposalSignal: AbortSignal): PhotoApi {
+  // Expo's `AbortSignal.any` would leave one listener on `disposalSignal` for each request.
   const send: typeof sendRequest = (request, timeoutMs) =>
-    sendRequest(
-      (timeoutSignal) => request(AbortSignal.any([timeoutSignal, disposalSignal])),
-      timeoutMs,
-    );
+    sendRequest((timeoutSignal) => {
+      const controller = new AbortController();
+      const subscriptions = [timeoutSignal, disposalSignal].map((signal) =>
+        subscribeToAbort(signal, () => controller.abort()),
+      );
+      return request(controller.signal).finally(() =>
+        subscriptions.forEach((unsubscribe) => unsubscribe()),
+      );
+    }, timeoutMs);
 
   return {
     async uploadPhoto({ id, petId, takenAt }, file) {

@@ -1,0 +1,91 @@
+import { Image } from 'expo-image';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
+import { fitContainer, Gallery, type VerticalPullOptions } from 'react-native-zoom-toolkit';
+
+import { usePhotoDescription } from '@/components/photos/usePhotoDescription';
+import { Icon } from '@/components/ui/Icon';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { SPACING } from '@/constants/theme';
+import { usePhotoSource } from '@/hooks/usePhotos';
+import type { Photo } from '@/lib/models';
+
+const DISMISS_DISTANCE = 120;
+const MAX_SCALE = 5;
+/** The current photo and one on each side are mounted, and so downloaded. */
+const MOUNTED_PHOTO_COUNT = 3;
+const DEFAULT_ASPECT_RATIO = 3 / 4;
+
+interface Props {
+  photos: Photo[];
+  initialIndex: number;
+  onIndexChange: (index: number) => void;
+  onTap: () => void;
+  /** Called when the user drags the photo up or down and releases it. */
+  onDismiss: () => void;
+}
+
+/** Swipes between photos, and zooms on a pinch or a double tap. */
+export function PhotoPager({ photos, onDismiss, ...galleryProps }: Props): ReactElement {
+  const handleVerticalPull = useCallback(
+    ({ translateY, released }: VerticalPullOptions) => {
+      'worklet';
+      if (released && Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
+    },
+    [onDismiss],
+  );
+
+  return (
+    <Gallery
+      {...galleryProps}
+      data={photos}
+      keyExtractor={(photo) => photo.id}
+      renderItem={(photo) => <PhotoPage photo={photo} />}
+      gap={SPACING.lg}
+      maxScale={MAX_SCALE}
+      windowSize={MOUNTED_PHOTO_COUNT}
+      tapOnEdgeToItem={false}
+      onVerticalPull={handleVerticalPull}
+    />
+  );
+}
+
+/** Shows the thumbnail until the original is on the phone. */
+function PhotoPage({ photo }: { photo: Photo }): ReactElement {
+  const description = usePhotoDescription(photo);
+  const original = usePhotoSource(photo.id, 'original');
+  const thumbnail = usePhotoSource(photo.id, 'thumbnail');
+  // The view has the picture's proportions, so that panning stops at the picture's edges.
+  const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
+  const size = fitContainer(aspectRatio, useWindowDimensions());
+
+  const uri = original.uri ?? thumbnail.uri;
+  if (!uri) {
+    return (
+      <View style={[styles.placeholder, size]}>
+        {original.status === 'loading' ? (
+          <LoadingState />
+        ) : (
+          <Icon name="image-outline" size={72} color="inputBorder" />
+        )}
+      </View>
+    );
+  }
+  return (
+    <Image
+      source={uri}
+      accessible
+      alt={description}
+      contentFit="contain"
+      cachePolicy="none"
+      allowDownscaling={false}
+      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      style={size}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
+});

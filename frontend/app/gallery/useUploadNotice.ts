@@ -1,0 +1,38 @@
+import type { NoticeProps } from '@/components/ui/Notice';
+import { usePhotoState, useRetryUploads, useUploadCounts } from '@/hooks/usePhotos';
+import { formatCount } from '@/lib/quantities';
+
+/**
+ * Returns the notice for photos that wait or have failed, or null. An upload in progress has only
+ * its badge, so that the grid does not move after each shot.
+ */
+export function useUploadNotice(): NoticeProps | null {
+  const counts = useUploadCounts();
+  const serverAccess = usePhotoState((state) => state.serverAccess);
+  const retryUploads = useRetryUploads();
+  if (!counts) return null;
+
+  const { pendingCount, retryingCount, failedCount } = counts;
+  if (failedCount > 0) {
+    return {
+      tone: 'warning',
+      text: `${formatCount(failedCount, 'photo')} couldn’t be uploaded.`,
+      action: { label: 'Retry all', onPress: retryUploads },
+    };
+  }
+  if (pendingCount > 0 && serverAccess !== 'available') {
+    const condition = serverAccess === 'offline' ? 'when you’re online' : 'once you sign in';
+    return {
+      icon: 'cloud-offline-outline',
+      text: `${formatCount(pendingCount, 'photo')} will upload ${condition}.`,
+    };
+  }
+  if (retryingCount > 0) {
+    return {
+      icon: 'time-outline',
+      text: `${formatCount(retryingCount, 'photo')} didn’t upload yet. We’ll try again soon.`,
+      action: { label: 'Retry all', onPress: retryUploads },
+    };
+  }
+  return null;
+}
