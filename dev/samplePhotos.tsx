@@ -95,7 +95,10 @@ function Room({ species, index }: { species: Species; index: number }): ReactEle
       </g>
       <rect y="236" width="300" height="164" fill="#C4986A" />
       <rect y="228" width="300" height="9" fill="#FBF6EE" />
-      <path d="M32 214c-26-18-24-48-16-62 16 14 20 40 16 62 0-26 10-48 26-54 4 20-4 42-26 54z" fill="#6FA981" />
+      <path
+        d="M32 214c-26-18-24-48-16-62 16 14 20 40 16 62 0-26 10-48 26-54 4 20-4 42-26 54z"
+        fill="#6FA981"
+      />
       <path d="M14 210h38l-6 38H20z" fill="#D9785C" />
       <ellipse cx="150" cy="304" rx="176" ry="46" fill="#7CA8A1" />
       <circle cx="256" cy="318" r="13" fill="#FF8A70" />

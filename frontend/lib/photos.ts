@@ -31,7 +31,12 @@ export function groupPhotoRows(photos: Photo[]): PhotoRow[] {
     const rowPhotos = rows.at(-1)?.photos ?? [];
     const isSameDay = rowPhotos[0]?.takenDate === photo.takenDate;
     if (isSameDay && rowPhotos.length < PHOTO_COLUMN_COUNT) rowPhotos.push(photo);
-    else rows.push({ key: photo.id, headingDate: isSameDay ? null : photo.takenDate, photos: [photo] });
+    else
+      rows.push({
+        key: photo.id,
+        headingDate: isSameDay ? null : photo.takenDate,
+        photos: [photo],
+      });
   }
   return rows;
 }

@@ -12,13 +12,13 @@ import { useUserServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useSelectedPet } from '@/hooks/usePets';
 import { usePhotoState } from '@/hooks/usePhotos';
-import { usePairedRobot } from '@/hooks/useRobot';
+import { useIsRobotPaired } from '@/hooks/useRobot';
 
 export function EmptyGallery(): ReactElement {
   const navigation = useNavigation();
   const { photos } = useUserServices();
   const { serverAccess, feedStatus } = usePhotoState((state) => state);
-  const hasRobot = usePairedRobot() !== null;
+  const hasRobot = useIsRobotPaired();
   // A new phone may have photos on the server.
   if (serverAccess === 'available' && feedStatus === 'unknown') return <LoadingState />;
 

@@ -59,21 +59,18 @@ function PhotoGrid({ photos, onEndReached }: PhotoGridProps): ReactElement {
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      ListHeaderComponent={GalleryNotices}
+      ListHeaderComponent={GalleryNotice}
       contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingBottom }}
     />
   );
 }
 
-function GalleryNotices(): ReactElement | null {
+function GalleryNotice(): ReactElement | null {
   const isTokenRejected = usePhotoState((state) => state.serverAccess === 'tokenRejected');
   const uploadNotice = useUploadNotice();
   if (!isTokenRejected && !uploadNotice) return null;
   return (
-    <View style={styles.notices}>
-      <AccountBanner />
-      {uploadNotice && <Notice {...uploadNotice} />}
-    </View>
+    <View style={styles.notice}>{uploadNotice ? <Notice {...uploadNotice} /> : <AccountBanner />}</View>
   );
 }
 
@@ -88,7 +85,7 @@ function GalleryRow({ row, today }: { row: PhotoRow; today: LocalDate }): ReactE
 }
 
 const styles = StyleSheet.create({
-  notices: { paddingTop: SPACING.lg, gap: SPACING.sm },
+  notice: { paddingTop: SPACING.lg },
   firstRow: { paddingTop: SPACING.lg },
   continuationRow: { paddingTop: PHOTO_GAP },
 });

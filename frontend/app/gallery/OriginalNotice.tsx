@@ -7,7 +7,7 @@ import type { Photo } from '@/lib/models';
 const UNREACHABLE_TEXTS = {
   available: 'The full-size photo didn’t download.',
   offline: 'The full-size photo will download when you’re online.',
-  tokenRejected: 'Sign in again to download the full-size photo.',
+  tokenRejected: 'The full-size photo can’t download while this phone is signed out.',
 };
 
 /** Explains why the full-size photo is not on the phone or on the server, if that is so. */

@@ -87,7 +87,13 @@ function ViewerHeader({ photo }: { photo: Photo }): ReactElement {
   );
 }
 
-function PetButton({ petId, onPress }: { petId: string | null; onPress: () => void }): ReactElement {
+function PetButton({
+  petId,
+  onPress,
+}: {
+  petId: string | null;
+  onPress: () => void;
+}): ReactElement {
   const pet = usePet(petId);
   return (
     <Touchable
@@ -115,7 +121,9 @@ function ShareButton({ photoId }: { photoId: string }): ReactElement {
       />
     );
   }
-  return <IconButton icon="share-outline" label="Share photo" onPress={() => sharePhoto(photoId)} />;
+  return (
+    <IconButton icon="share-outline" label="Share photo" onPress={() => sharePhoto(photoId)} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,8 @@ export function useUploadNotice(): NoticeProps | null {
   const counts = useUploadCounts();
   const serverAccess = usePhotoState((state) => state.serverAccess);
   const retryUploads = useRetryUploads();
-  if (!counts) return null;
+  // The account banner explains a rejected token.
+  if (!counts || serverAccess === 'tokenRejected') return null;
 
   const { pendingCount, retryingCount, failedCount } = counts;
   if (failedCount > 0) {
@@ -20,11 +21,10 @@ export function useUploadNotice(): NoticeProps | null {
       action: { label: 'Retry all', onPress: retryUploads },
     };
   }
-  if (pendingCount > 0 && serverAccess !== 'available') {
-    const condition = serverAccess === 'offline' ? 'when you’re online' : 'once you sign in';
+  if (pendingCount > 0 && serverAccess === 'offline') {
     return {
       icon: 'cloud-offline-outline',
-      text: `${formatCount(pendingCount, 'photo')} will upload ${condition}.`,
+      text: `${formatCount(pendingCount, 'photo')} will upload when you’re online.`,
     };
   }
   if (retryingCount > 0) {
