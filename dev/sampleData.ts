@@ -2,6 +2,7 @@ import type { Adapters } from '@/services/adapters/types';
 import { createDatabase, type Database } from '@/services/database/database';
 
 import { loadSampleHistory, type SampleHistoryOptions } from './sampleHistory';
+import { loadSamplePhotos, type SamplePhotoOptions } from './samplePhotos';
 
 /** Lets the stopped app's last transaction finish. */
 const SHUTDOWN_DELAY_MS = 200;
@@ -9,6 +10,8 @@ const SHUTDOWN_DELAY_MS = 200;
 /** Each loader fills every account on the phone, and restarts the app. */
 export interface SampleDataLoaders {
   loadSampleHistory(options?: SampleHistoryOptions): Promise<void>;
+  /** Works only in a browser. */
+  loadSamplePhotos(options?: SamplePhotoOptions): Promise<void>;
 }
 
 export function createSampleDataLoaders(
@@ -35,5 +38,7 @@ export function createSampleDataLoaders(
   return {
     loadSampleHistory: (options) =>
       loadForEachUser((database, userId) => loadSampleHistory(database, userId, options)),
+    loadSamplePhotos: (options) =>
+      loadForEachUser((database, userId) => loadSamplePhotos(database, adapters.files, userId, options)),
   };
 }

@@ -1,0 +1,87 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getText, savePet, signUp } from './support/app';
+import { openDrive, updateDevice, waitForPreview } from './support/drive';
+import { expect, test } from './support/fixtures';
+import { getPhotoTiles, listStoredPaths, loadSamplePhotos, openGallery } from './support/photos';
+import { pairRobot } from './support/robot';
+import { signIn } from './support/signIn';
+
+async function uploadSamplePhotos(page: Page, dailyCounts: number[]): Promise<void> {
+  await loadSamplePhotos(page, { dailyCounts });
+  await openGallery(page);
+  await expect(getPhotoTiles(page).first()).toBeVisible();
+  await expect(getPhotoTiles(page, 'Waiting to upload')).toHaveCount(0);
+}
+
+test('acceptance check 8: a photo from the shutter is pending, then uploaded when online', async ({ page }) => {
+  await signUp(page);
+  await savePet(page);
+  await pairRobot(page);
+  await openDrive(page);
+  await waitForPreview(page);
+  await updateDevice(page, { isOnline: false });
+
+  await getButton(page, 'Take photo').tap();
+  await openGallery(page);
+  await expect(getPhotoTiles(page)).toHaveAccessibleName(/Mochi.*Waiting to upload/);
+  await expect(page.getByRole('alert').or(page.getByRole('dialog'))).toHaveCount(0);
+
+  await updateDevice(page, { isOnline: true });
+  await expect(getPhotoTiles(page)).toHaveAccessibleName(/Mochi.*Uploaded/);
+});
+
+test('a second phone restores the photos and follows later changes', async ({ page, secondPage }) => {
+  const email = await signUp(page);
+  await savePet(page);
+  await uploadSamplePhotos(page, [1, 1]);
+
+  await test.step('restores thumbnails and no original', async () => {
+    await signIn(secondPage, email);
+    await savePet(secondPage);
+    await openGallery(secondPage);
+    await expect(getPhotoTiles(secondPage).locator('img')).toHaveCount(2);
+    const thumbnailPath = expect.stringContaining('/thumbnails/');
+    expect(await listStoredPaths(secondPage)).toEqual([thumbnailPath, thumbnailPath]);
+  });
+
+  await test.step('shows a new photo live', async () => {
+    await uploadSamplePhotos(page, [1]);
+    await expect(getPhotoTiles(secondPage)).toHaveCount(3);
+  });
+
+  await test.step('shares the downloaded original', async () => {
+    await getPhotoTiles(secondPage).first().click();
+    const download = secondPage.waitForEvent('download');
+    await getButton(secondPage, 'Share photo').click();
+    expect((await download).suggestedFilename()).toMatch(/\.jpg$/);
+  });
+
+  await test.step('sends an offline deletion to the first phone', async () => {
+    await updateDevice(secondPage, { isOnline: false });
+    await getButton(secondPage, 'Delete photo').click();
+    await getButton(secondPage, 'Delete').click();
+    await updateDevice(secondPage, { isOnline: true });
+    await expect(getPhotoTiles(page)).toHaveCount(2);
+  });
+});
+
+test('the viewer swipes, zooms and closes by touch', async ({ page }) => {
+  await signUp(page);
+  await savePet(page);
+  await uploadSamplePhotos(page, [1, 1]);
+  await getPhotoTiles(page).first().click();
+  const client = await page.context().newCDPSession(page);
+  const center = { x: 195, y: 330, gestureSourceType: 'touch' } as const;
+  const getPhotoWidth = async () => (await page.getByRole('img', { name: /^Photo/ }).last().boundingBox())?.width;
+
+  await client.send('Input.synthesizeScrollGesture', { ...center, x: 340, xDistance: -280 });
+  await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+
+  await client.send('Input.synthesizePinchGesture', { ...center, scaleFactor: 2.5 });
+  await expect.poll(getPhotoWidth).toBeGreaterThan(500);
+
+  await getButton(page, 'Previous photo').click();
+  await client.send('Input.synthesizeScrollGesture', { ...center, yDistance: 250 });
+  await expect(getText(page, 'Gallery')).toBeVisible();
+});

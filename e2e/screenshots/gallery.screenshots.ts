@@ -1,0 +1,76 @@
+import { getButton, getText, openTab, savePet, signUp } from '../support/app';
+import { updateDevice } from '../support/drive';
+import { expect, test } from '../support/fixtures';
+import { getPhotoTiles, loadSamplePhotos, openGallery } from '../support/photos';
+
+const UPLOAD_URL = '**/photos';
+
+test('gallery and viewer', async ({ page, captureScreen }) => {
+  await signUp(page);
+  await savePet(page);
+  await openGallery(page);
+  await expect(getText(page, 'No photos yet')).toBeVisible();
+  await captureScreen('gallery-empty');
+
+  await updateDevice(page, { isOnline: false });
+  await captureScreen('gallery-empty-offline');
+  await updateDevice(page, { isOnline: true });
+
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Settings');
+  await getButton(page, /^Pets/).click();
+  for (const [name, species] of [
+    ['Sir Biscuit Wigglesworth Third', 'Dog'],
+    ['Clover', 'Other'],
+  ]) {
+    await getButton(page, /^Add/).click();
+    await savePet(page, name, species);
+  }
+  await loadSamplePhotos(page, { dailyCounts: [3, 7, 0, 3] });
+  await openGallery(page);
+  await expect(getPhotoTiles(page, 'Uploaded').first()).toBeVisible();
+  await expect(getPhotoTiles(page, 'Waiting to upload')).toHaveCount(0);
+  await captureScreen('gallery');
+
+  await getPhotoTiles(page).nth(1).click();
+  await captureScreen('photo-viewer');
+  await getButton(page, /change pet/).click();
+  await captureScreen('photo-pet');
+  await getButton(page, 'No pet').click();
+  await getButton(page, 'Delete photo').click();
+  await captureScreen('photo-delete');
+
+  await updateDevice(page, { isOnline: false });
+  await loadSamplePhotos(page, { dailyCounts: [2] });
+  await openGallery(page);
+  await captureScreen('gallery-offline');
+
+  await page.route(UPLOAD_URL, (route) => route.abort());
+  await updateDevice(page, { isOnline: true });
+  await expect(getText(page, /^2 photos didn’t upload yet/)).toBeVisible();
+  await captureScreen('gallery-retrying');
+
+  await loadSamplePhotos(page, { dailyCounts: [1], uploadState: 'failed' });
+  await openGallery(page);
+  await captureScreen('gallery-failed');
+  await getPhotoTiles(page, 'Upload failed').click();
+  await captureScreen('photo-upload-failed');
+
+  await page.evaluate("pouncerDev.adapters.files.deleteDirectory('photos')");
+  await updateDevice(page, { isOnline: false });
+  await page.reload();
+  await openGallery(page);
+  await captureScreen('gallery-not-downloaded');
+  await getPhotoTiles(page, 'Upload failed').click();
+  await captureScreen('photo-lost');
+  await getButton(page, 'Back').click();
+  await getPhotoTiles(page, 'Uploaded').first().click();
+  await captureScreen('photo-offline');
+
+  await page.route(/\/photos\/[^/]+$/, () => {});
+  await updateDevice(page, { isOnline: true });
+  await expect(getText(page, /^Downloading/)).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Photo/ }).first()).toBeVisible();
+  await captureScreen('photo-downloading');
+
+});
