@@ -18,6 +18,12 @@ export function ControlPanel({ tools }: { tools: DevTools }): ReactElement {
           label="Load sample history"
           onPress={() => runInBackground('Loading the sample history', tools.loadSampleHistory())}
         />
+        {Platform.OS === 'web' && (
+          <PanelButton
+            label="Load sample photos"
+            onPress={() => runInBackground('Loading the sample photos', tools.loadSamplePhotos())}
+          />
+        )}
       </PanelSection>
       <BluetoothControls bluetooth={tools.bluetooth} />
       {Platform.OS === 'web' && <DeviceControls device={tools.device} />}
