@@ -73,7 +73,7 @@ test('the viewer swipes, zooms and closes by touch', async ({ page }) => {
   await getPhotoTiles(page).first().click();
   const client = await page.context().newCDPSession(page);
   const center = { x: 195, y: 330, gestureSourceType: 'touch' } as const;
-  const getPhotoWidth = async () => (await page.getByRole('img', { name: /^Photo/ }).last().boundingBox())?.width;
+  const getPhotoWidth = async () => (await page.getByRole('img', { name: /^Photo/ }).boundingBox())?.width;
 
   await client.send('Input.synthesizeScrollGesture', { ...center, x: 340, xDistance: -280 });
   await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();

@@ -70,7 +70,7 @@ test('gallery and viewer', async ({ page, captureScreen }) => {
   await page.route(/\/photos\/[^/]+$/, () => {});
   await updateDevice(page, { isOnline: true });
   await expect(getText(page, /^Downloading/)).toBeVisible();
-  await expect(page.getByRole('img', { name: /^Photo/ }).first()).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Photo/ })).toBeVisible();
   await captureScreen('photo-downloading');
 
 });

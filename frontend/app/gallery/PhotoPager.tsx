@@ -19,7 +19,8 @@ const DEFAULT_ASPECT_RATIO = 3 / 4;
 
 interface Props {
   photos: Photo[];
-  initialIndex: number;
+  /** Positions the pager only when it mounts. */
+  currentIndex: number;
   onIndexChange: (index: number) => void;
   onTap: () => void;
   /** Called when the user drags the photo up or down and releases it. */
@@ -27,7 +28,7 @@ interface Props {
 }
 
 /** Swipes between photos, and zooms on a pinch or a double tap. */
-export function PhotoPager({ photos, onDismiss, ...galleryProps }: Props): ReactElement {
+export function PhotoPager({ photos, currentIndex, onDismiss, ...galleryProps }: Props): ReactElement {
   const handleVerticalPull = useCallback(
     ({ translateY, released }: VerticalPullOptions) => {
       'worklet';
@@ -41,7 +42,8 @@ export function PhotoPager({ photos, onDismiss, ...galleryProps }: Props): React
       {...galleryProps}
       data={photos}
       keyExtractor={(photo) => photo.id}
-      renderItem={(photo) => <PhotoPage photo={photo} />}
+      renderItem={(photo, index) => (<View aria-hidden={index !== currentIndex}><PhotoPage photo={photo} /></View>)}
+ initialIndex={currentIndex}
       gap={SPACING.lg}
       maxScale={MAX_SCALE}
       windowSize={MOUNTED_PHOTO_COUNT}
@@ -76,7 +78,7 @@ function PhotoPage({ photo }: { photo: Photo }): ReactElement {
     <Image
       source={uri}
       accessible
-      alt={description}
+      accessibilityLabel={description}
       contentFit="contain"
       cachePolicy="none"
       allowDownscaling={false}

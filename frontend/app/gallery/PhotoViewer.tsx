@@ -50,7 +50,7 @@ export function PhotoViewer({ photos, initialPhotoId, onEndReached }: Props): Re
         <PhotoPager
           key={pagerKey}
           photos={photos}
-          initialIndex={index}
+          currentIndex={index}
           onIndexChange={trackIndex}
           onTap={toggleControls}
           onDismiss={navigation.goBack}

@@ -4,8 +4,7 @@ import type { Photo, Timestamp } from '@/lib/models';
 import type { UploadCounts } from '@/lib/photos';
 import type { SqlConnection, SqlValue } from '@/services/adapters/types';
 
-export interface QueuedUpload extends Pick<Photo, 'id' | 'petId' | 'takenAt'> {
-  localPath: string;
+export interface QueuedUpload extends Pick<Photo, 'id' | 'petId' | 'takenAt' | 'localPath'> {
   failureCount: number;
   nextUploadAt: Timestamp;
 }

@@ -25,7 +25,7 @@ export interface PhotoRepository {
   getPhoto(photoId: string): Promise<Photo | null>;
   addPhoto(photo: Photo): Promise<void>;
   setPet(photoId: string, petId: string | null): Promise<void>;
-  setLocalPath(photoId: string, localPath: string): Promise<void>;
+  setLocalPath(photoId: string, localPath: string | null): Promise<void>;
   /** Deletes the row, and queues the deletion for the server. */
   deletePhoto(photoId: string): Promise<void>;
 }

@@ -10,6 +10,11 @@ import type { PhotoRepository } from '@/services/database/photoRepository';
 
 const MAX_CONCURRENT_DOWNLOADS = 4;
 
+const USABLE_VARIANTS: Record<PhotoVariant, PhotoVariant[]> = {
+  thumbnail: ['thumbnail', 'original'],
+  original: ['original'],
+};
+
 /**
  * Returns the photo's file, and downloads it if it is not on the phone. A stored original also
  * serves as the thumbnail. An abort of `signal` cancels a download that has not started.
@@ -63,16 +68,14 @@ export function createPhotoFileLoader({
   }
 
   return async (photoId, variant, signal) => {
-    const thumbnailPath = getPhotoPath(userId, photoId, 'thumbnail');
-    if (variant === 'thumbnail' && (await files.hasFile(thumbnailPath))) {
-      return { status: 'stored', path: thumbnailPath };
+    for (const storedVariant of USABLE_VARIANTS[variant]) {
+      const path = getPhotoPath(userId, photoId, storedVariant);
+      if (await files.hasFile(path)) return { status: 'stored', path };
     }
 
     const photo = await repository.getPhoto(photoId);
-    if (photo?.localPath && (await files.hasFile(photo.localPath))) {
-      return { status: 'stored', path: photo.localPath };
-    }
     if (!photo?.remoteUrl) return { status: 'lost' };
+    if (variant === 'original' && photo.localPath) await repository.setLocalPath(photoId, null);
 
     return semaphores[variant].runExclusive<PhotoFile>(() =>
       isServerAvailable() && !signal?.aborted

@@ -31,10 +31,11 @@ async function attemptUpload(
   upload: QueuedUpload,
   { queue, api, files, isServerAvailable }: Dependencies,
 ): Promise<void> {
-  if (!(await files.hasFile(upload.localPath))) return queue.markFailed(upload.id);
+  const { localPath } = upload;
+  if (!localPath || !(await files.hasFile(localPath))) return queue.markFailed(upload.id);
 
   try {
-    const remoteUrl = await api.uploadPhoto(upload, await files.getUploadBody(upload.localPath));
+    const remoteUrl = await api.uploadPhoto(upload, await files.getUploadBody(localPath));
     await queue.markUploaded(upload.id, remoteUrl);
   } catch (error) {
     // A lost network, a rejected token or a local failure uses up no retry.
