@@ -39,6 +39,8 @@ export function createSampleDataLoaders(
     loadSampleHistory: (options) =>
       loadForEachUser((database, userId) => loadSampleHistory(database, userId, options)),
     loadSamplePhotos: (options) =>
-      loadForEachUser((database, userId) => loadSamplePhotos(database, adapters.files, userId, options)),
+      loadForEachUser((database, userId) =>
+        loadSamplePhotos(database, adapters.files, userId, options),
+      ),
   };
 }

@@ -10,9 +10,8 @@ import { insertPhoto } from '@/services/database/photoRepository';
 import { getPhotoPath } from '@/services/photos/photoPaths';
 import { subDays } from 'date-fns/subDays';
 import { randomUUID } from 'expo-crypto';
-import type { ReactElement } from 'react';
-import { flushSync } from 'react-dom';
-import { createRoot } from 'react-dom/client';
+import type { ReactElement, Ref } from 'react';
+import { AppRegistry } from 'react-native';
 
 const WIDTH_PX = 900;
 const HEIGHT_PX = 1200;
@@ -66,14 +65,21 @@ export async function loadSamplePhotos(
   }
 }
 
+/** Renders the room into a detached element, and returns its SVG markup. */
+function renderMarkup(species: Species, index: number): Promise<string> {
+  return new Promise((resolve) => {
+    function SampleRoom(): ReactElement {
+      return <Room species={species} index={index} ref={(svg) => resolve(svg?.outerHTML ?? '')} />;
+    }
+    AppRegistry.registerComponent('SampleRoom', () => SampleRoom);
+    AppRegistry.runApplication('SampleRoom', { rootTag: document.createElement('div') });
+  });
+}
+
 /** Returns a data URI. */
 async function renderJpeg(species: Species, index: number): Promise<string> {
-  const container = document.createElement('div');
-  const root = createRoot(container);
-  flushSync(() => root.render(<Room species={species} index={index} />));
   const image = new Image();
-  image.src = `data:image/svg+xml,${encodeURIComponent(container.innerHTML)}`;
-  root.unmount();
+  image.src = `data:image/svg+xml,${encodeURIComponent(await renderMarkup(species, index))}`;
   await image.decode();
 
   const canvas = document.createElement('canvas');
@@ -82,10 +88,16 @@ async function renderJpeg(species: Species, index: number): Promise<string> {
   return canvas.toDataURL('image/jpeg');
 }
 
-function Room({ species, index }: { species: Species; index: number }): ReactElement {
+interface RoomProps {
+  species: Species;
+  index: number;
+  ref: Ref<SVGSVGElement>;
+}
+
+function Room({ species, index, ref }: RoomProps): ReactElement {
   const PetShapes = PET_SHAPES[species];
   return (
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 300 400">
+    <svg ref={ref} xmlns="http://www.w3.org/2000/svg" viewBox="0 0 300 400">
       <rect width="300" height="400" fill={WALL_COLORS[index % WALL_COLORS.length]} />
       <rect x="178" y="72" width="96" height="104" rx="10" fill="#CDE8F6" />
       <circle cx="248" cy="100" r="12" fill="#FFE9A8" />

@@ -14,7 +14,9 @@ async function uploadSamplePhotos(page: Page, dailyCounts: number[]): Promise<vo
   await expect(getPhotoTiles(page, 'Waiting to upload')).toHaveCount(0);
 }
 
-test('acceptance check 8: a photo from the shutter is pending, then uploaded when online', async ({ page }) => {
+test('acceptance check 8: a photo from the shutter is pending, then uploaded when online', async ({
+  page,
+}) => {
   await signUp(page);
   await savePet(page);
   await pairRobot(page);
@@ -31,7 +33,10 @@ test('acceptance check 8: a photo from the shutter is pending, then uploaded whe
   await expect(getPhotoTiles(page)).toHaveAccessibleName(/Mochi.*Uploaded/);
 });
 
-test('a second phone restores the photos and follows later changes', async ({ page, secondPage }) => {
+test('a second phone restores the photos and follows later changes', async ({
+  page,
+  secondPage,
+}) => {
   const email = await signUp(page);
   await savePet(page);
   await uploadSamplePhotos(page, [1, 1]);
@@ -73,7 +78,8 @@ test('the viewer swipes, zooms and closes by touch', async ({ page }) => {
   await getPhotoTiles(page).first().click();
   const client = await page.context().newCDPSession(page);
   const center = { x: 195, y: 330, gestureSourceType: 'touch' } as const;
-  const getPhotoWidth = async () => (await page.getByRole('img', { name: /^Photo/ }).boundingBox())?.width;
+  const getPhotoWidth = async () =>
+    (await page.getByRole('img', { name: /^Photo/ }).boundingBox())?.width;
 
   await client.send('Input.synthesizeScrollGesture', { ...center, x: 340, xDistance: -280 });
   await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();

@@ -1,5 +1,7 @@
 import { Hono } from 'hono';
 
+import { mockRoute } from './apiRoutes';
+
 import { createStandInApi } from '@dev/servers/standInApi';
 
 /**
@@ -11,7 +13,7 @@ export function createPhotoServer({ feedPageSize = 100 } = {}) {
   const app = new Hono();
   const requests = [];
   let records = new Map();
-  let interceptor = null;
+  const api = { fetch: app.fetch };
 
   const getRevision = () => Math.max(0, ...[...records.values()].map(({ revision }) => revision));
   const getRemoteUrl = (id) => `http://127.0.0.1/photos/${id}`;
@@ -24,7 +26,16 @@ export function createPhotoServer({ feedPageSize = 100 } = {}) {
   }
 
   function deletePhoto(id) {
-    if (!records.get(id)?.deleted) records.set(id, { id, deleted: true, revision: getRevision() + 1 });
+    if (!records.get(id)?.deleted)
+      records.set(id, { id, deleted: true, revision: getRevision() + 1 });
+  }
+
+  /** A `mockRoute` that replaces the previous one, and lasts until the returned function is called. */
+  function intercept(route, handler) {
+    const restoreRoutes = () => (api.fetch = app.fetch);
+    restoreRoutes();
+    mockRoute({ api }, route, handler);
+    return restoreRoutes;
   }
 
   app.use('/photos/*', async (context, next) => {
@@ -38,7 +49,11 @@ export function createPhotoServer({ feedPageSize = 100 } = {}) {
       .sort((first, second) => first.revision - second.revision);
     const items = changes.slice(0, feedPageSize);
     const hasMore = changes.length > items.length;
-    return context.json({ items, hasMore, revision: hasMore ? items.at(-1).revision : getRevision() });
+    return context.json({
+      items,
+      hasMore,
+      revision: hasMore ? items.at(-1).revision : getRevision(),
+    });
   });
   app.post('/photos', async (context) => {
     const { id, file, ...fields } = await context.req.parseBody();
@@ -71,30 +86,21 @@ export function createPhotoServer({ feedPageSize = 100 } = {}) {
       const backup = new Map(records);
       return () => (records = new Map(backup));
     },
-    /** `handle(respond, request)` answers `route`, until the returned function is called. */
-    intercept(route, handle) {
-      interceptor = { route, handle };
-      return () => (interceptor = null);
-    },
+    intercept,
     /** Holds the requests to `route`, before or after the server processes them, until `release()`. */
     hold(route, { isProcessed = false } = {}) {
       let release;
       const released = new Promise((resolve) => (release = resolve));
-      this.intercept(route, async (respond) => {
-        const response = isProcessed ? await respond() : null;
+      intercept(route, async (_request, forward) => {
+        const response = isProcessed ? await forward() : null;
         await released;
-        return response ?? respond();
+        return response ?? forward();
       });
-      return () => {
-        interceptor = null;
-        release();
-      };
+      return release;
     },
     async fetch(request) {
-      const route = `${request.method} ${new URL(request.url).pathname}`;
-      requests.push(route);
-      const respond = () => app.fetch(request);
-      return route === interceptor?.route ? interceptor.handle(respond, request) : respond();
+      requests.push(`${request.method} ${new URL(request.url).pathname}`);
+      return api.fetch(request);
     },
   };
 }

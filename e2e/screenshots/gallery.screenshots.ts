@@ -72,5 +72,4 @@ test('gallery and viewer', async ({ page, captureScreen }) => {
   await expect(getText(page, /^Downloading/)).toBeVisible();
   await expect(page.getByRole('img', { name: /^Photo/ })).toBeVisible();
   await captureScreen('photo-downloading');
-
 });

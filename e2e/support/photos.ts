@@ -5,7 +5,10 @@ import { getButton } from './app';
 import type { SamplePhotoOptions } from '@dev/samplePhotos';
 
 /** Restarts the app, and ends on Home. */
-export async function loadSamplePhotos(page: Page, options: SamplePhotoOptions = {}): Promise<void> {
+export async function loadSamplePhotos(
+  page: Page,
+  options: SamplePhotoOptions = {},
+): Promise<void> {
   await page.evaluate(`pouncerDev.loadSamplePhotos(${JSON.stringify(options)})`);
 }
 

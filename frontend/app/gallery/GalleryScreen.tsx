@@ -70,7 +70,9 @@ function GalleryNotice(): ReactElement | null {
   const uploadNotice = useUploadNotice();
   if (!isTokenRejected && !uploadNotice) return null;
   return (
-    <View style={styles.notice}>{uploadNotice ? <Notice {...uploadNotice} /> : <AccountBanner />}</View>
+    <View style={styles.notice}>
+      {uploadNotice ? <Notice {...uploadNotice} /> : <AccountBanner />}
+    </View>
   );
 }
 

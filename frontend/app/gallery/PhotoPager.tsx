@@ -28,7 +28,12 @@ interface Props {
 }
 
 /** Swipes between photos, and zooms on a pinch or a double tap. */
-export function PhotoPager({ photos, currentIndex, onDismiss, ...galleryProps }: Props): ReactElement {
+export function PhotoPager({
+  photos,
+  currentIndex,
+  onDismiss,
+  ...galleryProps
+}: Props): ReactElement {
   const handleVerticalPull = useCallback(
     ({ translateY, released }: VerticalPullOptions) => {
       'worklet';
@@ -42,8 +47,12 @@ export function PhotoPager({ photos, currentIndex, onDismiss, ...galleryProps }:
       {...galleryProps}
       data={photos}
       keyExtractor={(photo) => photo.id}
-      renderItem={(photo, index) => (<View aria-hidden={index !== currentIndex}><PhotoPage photo={photo} /></View>)}
- initialIndex={currentIndex}
+      renderItem={(photo, index) => (
+        <View aria-hidden={index !== currentIndex}>
+          <PhotoPage photo={photo} />
+        </View>
+      )}
+      initialIndex={currentIndex}
       gap={SPACING.lg}
       maxScale={MAX_SCALE}
       windowSize={MOUNTED_PHOTO_COUNT}

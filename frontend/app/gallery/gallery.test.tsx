@@ -5,7 +5,13 @@ import { setAppState } from '@dev/testing/appState';
 import { openDrive } from '@dev/testing/driveApp';
 import { pressShutter } from '@dev/testing/driveGestures';
 import { createPairedPhone } from '@dev/testing/pairedPhone';
-import { FEED_ROUTE, MINUTE_MS, refuseRequest, storePhoto, UPLOAD_ROUTE } from '@dev/testing/photoHarness';
+import {
+  FEED_ROUTE,
+  MINUTE_MS,
+  refuseRequest,
+  storePhoto,
+  UPLOAD_ROUTE,
+} from '@dev/testing/photoHarness';
 import { createPhotoServer } from '@dev/testing/photoServer';
 import { advanceTime, launchApp, pressButton, pressTab } from '@dev/testing/renderApp';
 
@@ -59,7 +65,9 @@ describe('from the shutter', () => {
     expect(screen.getByRole('heading', { name: 'Stats' })).toBeOnTheScreen();
     expect(screen.queryByLabelText('Close dialog')).toBeNull();
     expect(screen.queryByText(/Couldn’t|couldn’t/)).toBeNull();
-    expect(await createPhotoRepository(phone.database, phone.userId).getLatestPhoto()).toMatchObject({ uploadState: 'pending' });
+    expect(
+      await createPhotoRepository(phone.database, phone.userId).getLatestPhoto(),
+    ).toMatchObject({ uploadState: 'pending' });
   });
 });
 

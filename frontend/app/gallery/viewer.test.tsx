@@ -7,7 +7,13 @@ import { setAppState } from '@dev/testing/appState';
 import { storePhoto } from '@dev/testing/photoHarness';
 import { createPhotoServer } from '@dev/testing/photoServer';
 import { createPlayRecorder } from '@dev/testing/playHistory';
-import { advanceTime, launchApp, pressButton, pressControl, pressTab } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  launchApp,
+  pressButton,
+  pressControl,
+  pressTab,
+} from '@dev/testing/renderApp';
 import { buildPet } from '@dev/testing/testDatabase';
 import { createSignedInPhone } from '@dev/testing/testPhone';
 
@@ -19,12 +25,16 @@ let server;
 
 beforeEach(async () => {
   server = createPhotoServer();
-  phone = await createSignedInPhone({ api: server, pets: [buildPet(), buildPet({ name: 'Biscuit' })] });
+  phone = await createSignedInPhone({
+    api: server,
+    pets: [buildPet(), buildPet({ name: 'Biscuit' })],
+  });
 });
 
 afterEach(() => jest.restoreAllMocks());
 
-const storeDaysAgo = (dayCount) => storePhoto(phone, { takenAt: Date.now() - dayCount * DAY_MS, petId: phone.pets[0].id });
+const storeDaysAgo = (dayCount) =>
+  storePhoto(phone, { takenAt: Date.now() - dayCount * DAY_MS, petId: phone.pets[0].id });
 const getPhoto = (id) => createPhotoRepository(phone.database, phone.userId).getPhoto(id);
 const queryHeading = (name) => screen.queryByRole('heading', { name });
 
@@ -99,7 +109,9 @@ describe('position', () => {
   });
 
   it('stays within the day when opened from a diary entry', async () => {
-    await (await createPlayRecorder(phone))(Date.now());
+    await (
+      await createPlayRecorder(phone)
+    )(Date.now());
     await launchApp(phone);
     await pressTab('Diary');
     await pressButton(/Calm|Happy|Excited/);

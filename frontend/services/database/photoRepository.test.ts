@@ -1,6 +1,11 @@
 import { createPetRepository } from './petRepository';
 import { createPhotoQueueRepository } from './photoQueueRepository';
-import { createPhotoRepository, insertPhoto, restorePhotoPetLinks, selectPhotoPetLinks } from './photoRepository';
+import {
+  createPhotoRepository,
+  insertPhoto,
+  restorePhotoPetLinks,
+  selectPhotoPetLinks,
+} from './photoRepository';
 
 import { GALLERY_PAGE_SIZE } from '@/constants/photos';
 import { buildPhoto } from '@dev/testing/photoHarness';
@@ -23,7 +28,9 @@ async function addPhotos(photos, userId = USER_ID) {
 
 describe('lists', () => {
   it('pages through photos with equal times, with no gap or repeat', async () => {
-    const photos = await addPhotos(Array.from({ length: GALLERY_PAGE_SIZE + 5 }, () => buildPhoto({ takenAt: 1000 })));
+    const photos = await addPhotos(
+      Array.from({ length: GALLERY_PAGE_SIZE + 5 }, () => buildPhoto({ takenAt: 1000 })),
+    );
 
     const firstPage = await repository.listPhotoPage(null);
     const secondPage = await repository.listPhotoPage(firstPage.nextCursor);
@@ -46,7 +53,9 @@ describe('lists', () => {
   });
 
   it('lists all photos of a day, beyond the page size', async () => {
-    await addPhotos(Array.from({ length: GALLERY_PAGE_SIZE + 1 }, () => buildPhoto({ takenDate: '2026-03-04' })));
+    await addPhotos(
+      Array.from({ length: GALLERY_PAGE_SIZE + 1 }, () => buildPhoto({ takenDate: '2026-03-04' })),
+    );
     await addPhotos([buildPhoto({ takenDate: '2026-03-05' })]);
 
     expect(await repository.listDayPhotos('2026-03-04')).toHaveLength(GALLERY_PAGE_SIZE + 1);
@@ -70,7 +79,11 @@ describe('query plans', () => {
 
   it.each([
     ['the first page', () => repository.listPhotoPage(null), /photos_by_date \(user_id=\?\)/],
-    ['a later page', () => repository.listPhotoPage(cursor), /photos_by_date \(user_id=\? AND \(taken_date,/],
+    [
+      'a later page',
+      () => repository.listPhotoPage(cursor),
+      /photos_by_date \(user_id=\? AND \(taken_date,/,
+    ],
     [
       'the upload counts',
       () => createPhotoQueueRepository(database, USER_ID).getUploadCounts(),
@@ -91,7 +104,8 @@ describe('query plans', () => {
 describe('pet links', () => {
   const [mochi, biscuit] = [buildPet(), buildPet()];
   const listLinks = () => database.read((sql) => selectPhotoPetLinks(sql, USER_ID));
-  const restoreLink = (link) => database.write([], (sql) => restorePhotoPetLinks(sql, USER_ID, [link]));
+  const restoreLink = (link) =>
+    database.write([], (sql) => restorePhotoPetLinks(sql, USER_ID, [link]));
 
   beforeEach(async () => {
     for (const pet of [mochi, biscuit]) await createPetRepository(database, USER_ID).savePet(pet);

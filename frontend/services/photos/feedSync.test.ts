@@ -1,4 +1,10 @@
-import { createPhotoHarness, FEED_ROUTE, MINUTE_MS, refuseRequest, UPLOAD_ROUTE } from '@dev/testing/photoHarness';
+import {
+  createPhotoHarness,
+  FEED_ROUTE,
+  MINUTE_MS,
+  refuseRequest,
+  UPLOAD_ROUTE,
+} from '@dev/testing/photoHarness';
 import { createPhotoServer } from '@dev/testing/photoServer';
 import { restorePhotoPetLinks } from '@/services/database/photoRepository';
 

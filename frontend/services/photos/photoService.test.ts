@@ -24,16 +24,25 @@ it('copies the photo to the library when the permission is granted', async () =>
   expect(harness.device.getState().photoLibraryPaths).toEqual([localPath]);
 });
 
-it.each(['undetermined', 'denied'])('neither prompts nor copies when it is %s', async (photoLibraryPermission) => {
-  harness.device.setState({ photoLibraryPermission });
+it.each(['undetermined', 'denied'])(
+  'neither prompts nor copies when it is %s',
+  async (photoLibraryPermission) => {
+    harness.device.setState({ photoLibraryPermission });
 
-  await harness.takePhoto();
+    await harness.takePhoto();
 
-  expect(harness.device.getState()).toMatchObject({ photoLibraryPermission, photoLibraryPaths: [] });
-});
+    expect(harness.device.getState()).toMatchObject({
+      photoLibraryPermission,
+      photoLibraryPaths: [],
+    });
+  },
+);
 
 it('saves the photo when its pet was deleted during the capture', async () => {
-  const { id } = await harness.photos.savePhoto({ sourceUri: 'camera', petId: crypto.randomUUID() });
+  const { id } = await harness.photos.savePhoto({
+    sourceUri: 'camera',
+    petId: crypto.randomUUID(),
+  });
 
   expect(await harness.getPhoto(id)).toMatchObject({ petId: null });
 });

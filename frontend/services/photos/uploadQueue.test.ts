@@ -1,5 +1,11 @@
 import { setAppState } from '@dev/testing/appState';
-import { createPhotoHarness, FEED_ROUTE, MINUTE_MS, refuseRequest, UPLOAD_ROUTE } from '@dev/testing/photoHarness';
+import {
+  createPhotoHarness,
+  FEED_ROUTE,
+  MINUTE_MS,
+  refuseRequest,
+  UPLOAD_ROUTE,
+} from '@dev/testing/photoHarness';
 
 let harness;
 let server;
@@ -14,7 +20,7 @@ afterEach(() => harness.photos.dispose());
 
 const countUploads = () => server.countRequests(UPLOAD_ROUTE);
 
-function waitForAbort(_respond, { signal }) {
+function waitForAbort({ signal }) {
   return new Promise((_, reject) => signal.addEventListener('abort', reject));
 }
 
@@ -48,9 +54,9 @@ describe('upload', () => {
 
   it('allows 4 MB at 128 kbit/s', async () => {
     let uploadSignal;
-    server.intercept(UPLOAD_ROUTE, (respond, request) => {
+    server.intercept(UPLOAD_ROUTE, (request) => {
       uploadSignal = request.signal;
-      return waitForAbort(respond, request);
+      return waitForAbort(request);
     });
     await harness.takePhoto();
 
@@ -133,8 +139,8 @@ describe('retries', () => {
   });
 
   it('makes no duplicate when the response was lost', async () => {
-    const restoreRoute = server.intercept(UPLOAD_ROUTE, async (respond) => {
-      await respond();
+    const restoreRoute = server.intercept(UPLOAD_ROUTE, async (_request, forward) => {
+      await forward();
       throw new TypeError('Connection reset');
     });
     const { id } = await harness.takePhoto();
@@ -191,7 +197,10 @@ describe('waiting', () => {
 
     await harness.takePhoto();
 
-    expect(await harness.photos.getUploadCounts()).toMatchObject({ pendingCount: 1, retryingCount: 0 });
+    expect(await harness.photos.getUploadCounts()).toMatchObject({
+      pendingCount: 1,
+      retryingCount: 0,
+    });
   });
 
   it('uses up no retry while the token is invalid', async () => {
@@ -200,11 +209,16 @@ describe('waiting', () => {
 
     await harness.advanceTime(120 * MINUTE_MS);
 
-    expect(await harness.photos.getUploadCounts()).toMatchObject({ pendingCount: 1, retryingCount: 0 });
+    expect(await harness.photos.getUploadCounts()).toMatchObject({
+      pendingCount: 1,
+      retryingCount: 0,
+    });
   });
 
   it('resumes after a new sign-in', async () => {
-    const restoreRoute = server.intercept(UPLOAD_ROUTE, () => Response.json({ code: 'invalid_token' }, { status: 401 }));
+    const restoreRoute = server.intercept(UPLOAD_ROUTE, () =>
+      Response.json({ code: 'invalid_token' }, { status: 401 }),
+    );
     const { id } = await harness.takePhoto();
     restoreRoute();
 
@@ -232,7 +246,7 @@ describe('restart', () => {
   it.each([false, true])('recovers from a kill during upload (stored: %s)', async (isProcessed) => {
     server.hold(UPLOAD_ROUTE, { isProcessed });
     const { id } = await harness.takePhoto();
-    server.intercept(UPLOAD_ROUTE, (respond) => respond());
+    server.intercept(UPLOAD_ROUTE, (_request, forward) => forward());
 
     await harness.restart();
 
