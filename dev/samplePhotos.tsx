@@ -65,15 +65,16 @@ export async function loadSamplePhotos(
   }
 }
 
-/** Renders the room into a detached element, and returns its SVG markup. */
+/** Renders the room into a temporary element, and returns its SVG markup. */
 function renderMarkup(species: Species, index: number): Promise<string> {
-  return new Promise((resolve) => {
+  const rootTag = document.body.appendChild(document.createElement('div'));
+  return new Promise<string>((resolve) => {
     function SampleRoom(): ReactElement {
       return <Room species={species} index={index} ref={(svg) => resolve(svg?.outerHTML ?? '')} />;
     }
     AppRegistry.registerComponent('SampleRoom', () => SampleRoom);
-    AppRegistry.runApplication('SampleRoom', { rootTag: document.createElement('div') });
-  });
+    AppRegistry.runApplication('SampleRoom', { rootTag });
+  }).finally(() => rootTag.remove());
 }
 
 /** Returns a data URI. */

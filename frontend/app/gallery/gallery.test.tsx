@@ -57,7 +57,7 @@ describe('from the shutter', () => {
     phone.device.setState({ isOnline: false });
     await openDrive(phone);
     await pressShutter();
-    await pressButton('Back');
+    await pressButton('Close');
 
     await pressTab('Stats');
     await advanceTime(2 * MINUTE_MS);
