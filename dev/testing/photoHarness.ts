@@ -1,11 +1,12 @@
-import { createPhotoServer } from './photoServer';
-import { createSignedInPhone } from './testPhone';
 
 import { createAuthServices } from '@/composition/authServices';
 import { createPhotoServices } from '@/composition/photoServices';
 import { toLocalDate } from '@/lib/dates';
 import { createPhotoRepository } from '@/services/database/photoRepository';
 import { getPhotoPath } from '@/services/photos/photoPaths';
+
+import { createPhotoServer } from './photoServer';
+import { createSignedInPhone } from './testPhone';
 
 export const MINUTE_MS = 60_000;
 export const UPLOAD_ROUTE = 'POST /photos';

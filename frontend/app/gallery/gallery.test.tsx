@@ -1,6 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
 
-import { createPhotoRepository } from '@/services/database/photoRepository';
 import { setAppState } from '@dev/testing/appState';
 import { openDrive } from '@dev/testing/driveApp';
 import { pressShutter } from '@dev/testing/driveGestures';
@@ -14,6 +12,9 @@ import {
 } from '@dev/testing/photoHarness';
 import { createPhotoServer } from '@dev/testing/photoServer';
 import { advanceTime, launchApp, pressButton, pressTab } from '@dev/testing/renderApp';
+import { act, screen } from '@testing-library/react-native';
+
+import { createPhotoRepository } from '@/services/database/photoRepository';
 
 jest.mock('expo-camera', () => jest.requireActual('@dev/testing/camera'));
 

@@ -1,8 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Gallery } from 'react-native-zoom-toolkit';
 
-import { GALLERY_PAGE_SIZE } from '@/constants/photos';
-import { createPhotoRepository } from '@/services/database/photoRepository';
 import { setAppState } from '@dev/testing/appState';
 import { storePhoto } from '@dev/testing/photoHarness';
 import { createPhotoServer } from '@dev/testing/photoServer';
@@ -16,6 +12,11 @@ import {
 } from '@dev/testing/renderApp';
 import { buildPet } from '@dev/testing/testDatabase';
 import { createSignedInPhone } from '@dev/testing/testPhone';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Gallery } from 'react-native-zoom-toolkit';
+
+import { GALLERY_PAGE_SIZE } from '@/constants/photos';
+import { createPhotoRepository } from '@/services/database/photoRepository';
 
 const DAY_MS = 24 * 60 * 60_000;
 const TILE_NAME = /^Photo.*(Uploaded|upload)$/;

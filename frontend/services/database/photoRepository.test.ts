@@ -1,3 +1,6 @@
+import { buildPhoto } from '@dev/testing/photoHarness';
+import { buildPet, createTestDatabase, OTHER_USER_ID, USER_ID } from '@dev/testing/testDatabase';
+
 import { createPetRepository } from './petRepository';
 import { createPhotoQueueRepository } from './photoQueueRepository';
 import {
@@ -8,8 +11,6 @@ import {
 } from './photoRepository';
 
 import { GALLERY_PAGE_SIZE } from '@/constants/photos';
-import { buildPhoto } from '@dev/testing/photoHarness';
-import { buildPet, createTestDatabase, OTHER_USER_ID, USER_ID } from '@dev/testing/testDatabase';
 
 let database;
 let repository;

@@ -6,6 +6,7 @@ import {
   UPLOAD_ROUTE,
 } from '@dev/testing/photoHarness';
 import { createPhotoServer } from '@dev/testing/photoServer';
+
 import { restorePhotoPetLinks } from '@/services/database/photoRepository';
 
 let harness;

@@ -1,4 +1,5 @@
 import { createPhotoHarness, refuseRequest } from '@dev/testing/photoHarness';
+
 import { getGalleryDirectory } from '@/services/storagePaths';
 
 let harness;

@@ -1,4 +1,5 @@
 import { createPhotoHarness } from '@dev/testing/photoHarness';
+
 import { deleteUser } from '@/services/database/userRepository';
 
 let harness;
