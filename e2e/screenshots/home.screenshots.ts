@@ -10,6 +10,7 @@ test('home and settings', async ({ page, captureScreen }) => {
   await pairRobot(page);
   await page.evaluate('pouncerDev.loadSampleHistory()');
   await expect(getText(page, 'Connected')).toBeVisible();
+  await expect(getText(page, 'Latest from the diary')).toBeVisible();
   await captureScreen('home');
 
   await getButton(page, 'Edit Mochi').click();

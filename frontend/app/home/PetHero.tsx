@@ -16,7 +16,6 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useDailyProgress } from '@/hooks/useHistory';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { Pet } from '@/lib/models';
-import { formatCount } from '@/lib/quantities';
 
 const RING_SIZE = 216;
 const SHORT_SCREEN_RING_SIZE = 136;
@@ -54,12 +53,7 @@ export function PetHero({ pet }: { pet: Pet }): ReactElement {
           text={`${progress?.todayMin ?? '–'} of ${pet.dailyGoalMin} min today`}
         />
         {streakDayCount > 1 && (
-          <Pill
-            icon="flame"
-            color="warning"
-            text={formatCount(streakDayCount, 'day')}
-            label={`${streakDayCount}-day streak`}
-          />
+          <Pill icon="flame" color="warning" text={`${streakDayCount}-day streak`} />
         )}
       </View>
     </>
@@ -70,16 +64,14 @@ interface PillProps {
   icon: IconName;
   color: ColorName;
   text: string;
-  /** Read by screen readers in place of `text`. */
-  label?: string;
 }
 
-function Pill({ icon, color, text, label }: PillProps): ReactElement {
+function Pill({ icon, color, text }: PillProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.pill, { backgroundColor: colors.surface }]}>
       <Icon name={icon} size={17} color={color} />
-      <Text variant="labelStrong" aria-label={label} maxFontSizeMultiplier={1.5}>
+      <Text variant="labelStrong" maxFontSizeMultiplier={1.5}>
         {text}
       </Text>
     </View>

@@ -59,6 +59,7 @@ export function PetSwitcher({ pet }: { pet: Pet }): ReactElement {
 const styles = StyleSheet.create({
   button: {
     maxWidth: '100%',
+    marginBottom: SPACING.xs,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
