@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 
 import { getButton, getText, savePet, signUp } from './support/app';
 import { openDrive, updateDevice, waitForPreview } from './support/drive';
@@ -12,6 +12,24 @@ async function uploadSamplePhotos(page: Page, dailyCounts: number[]): Promise<vo
   await openGallery(page);
   await expect(getPhotoTiles(page).first()).toBeVisible();
   await expect(getPhotoTiles(page, 'Waiting to upload')).toHaveCount(0);
+}
+
+const TOUCH_START = { x: 280, y: 300 };
+const DRAG_STEP_COUNT = 50;
+const DRAG_STEP_SEC = 0.008;
+
+/** The viewer reads a drag's direction from its velocity, so the events have fixed timestamps. */
+async function dragPhoto(client: CDPSession, deltaX: number, deltaY: number): Promise<void> {
+  const startedAtSec = Date.now() / 1000;
+  for (let step = 0; step <= DRAG_STEP_COUNT; step++) {
+    const progress = step / DRAG_STEP_COUNT;
+    await client.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: TOUCH_START.x + deltaX * progress, y: TOUCH_START.y + deltaY * progress }],
+      timestamp: startedAtSec + step * DRAG_STEP_SEC,
+    });
+  }
+  await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('acceptance check 8: a photo from the shutter is pending, then uploaded when online', async ({
@@ -77,17 +95,23 @@ test('the viewer swipes, zooms and closes by touch', async ({ page }) => {
   await uploadSamplePhotos(page, [1, 1]);
   await getPhotoTiles(page).first().click();
   const client = await page.context().newCDPSession(page);
-  const center = { x: 195, y: 330, gestureSourceType: 'touch' } as const;
   const getPhotoWidth = async () =>
     (await page.getByRole('img', { name: /^Photo/ }).boundingBox())?.width;
 
-  await client.send('Input.synthesizeScrollGesture', { ...center, x: 340, xDistance: -280 });
+  await expect.poll(getPhotoWidth).toBe(390);
+  await dragPhoto(client, -270, 0);
   await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
 
-  await client.send('Input.synthesizePinchGesture', { ...center, scaleFactor: 2.5 });
+  await client.send('Input.synthesizePinchGesture', {
+    x: 195,
+    y: 330,
+    gestureSourceType: 'touch',
+    scaleFactor: 2.5,
+  });
   await expect.poll(getPhotoWidth).toBeGreaterThan(500);
 
   await getButton(page, 'Previous photo').click();
-  await client.send('Input.synthesizeScrollGesture', { ...center, yDistance: 250 });
+  await expect.poll(getPhotoWidth).toBe(390);
+  await dragPhoto(client, 0, 250);
   await expect(getText(page, 'Gallery')).toBeVisible();
 });

@@ -11,7 +11,7 @@ import { SPACING } from '@/constants/theme';
 import { usePhotoSource } from '@/hooks/usePhotos';
 import type { Photo } from '@/lib/models';
 
-const DISMISS_DISTANCE = 120;
+const DISMISS_DISTANCE = 160;
 const MAX_SCALE = 5;
 /** The current photo and one on each side are mounted, and so downloaded. */
 const MOUNTED_PHOTO_COUNT = 3;
@@ -23,7 +23,7 @@ interface Props {
   currentIndex: number;
   onIndexChange: (index: number) => void;
   onTap: () => void;
-  /** Called when the user drags the photo up or down and releases it. */
+  /** Called on each frame while the photo is dragged far up or down. */
   onDismiss: () => void;
 }
 
@@ -35,9 +35,10 @@ export function PhotoPager({
   ...galleryProps
 }: Props): ReactElement {
   const handleVerticalPull = useCallback(
-    ({ translateY, released }: VerticalPullOptions) => {
+    ({ translateY }: VerticalPullOptions) => {
       'worklet';
-      if (released && Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
+      // The release is not awaited: with Reduce Motion, the library never reports it.
+      if (Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
     },
     [onDismiss],
   );

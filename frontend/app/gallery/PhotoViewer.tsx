@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useReducer, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useReducer, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DeletePhotoDialog } from './DeletePhotoDialog';
@@ -37,6 +37,10 @@ export function PhotoViewer({ photos, initialPhotoId, onEndReached }: Props): Re
     if (remainingCount < END_THRESHOLD_COUNT) onEndReached?.();
   }, [remainingCount, onEndReached]);
 
+  const closeViewer = useCallback(() => {
+    if (navigation.isFocused()) navigation.goBack();
+  }, [navigation]);
+
   const photo = photos[index];
   if (!photo) return null;
   // A dialog closes if its photo is deleted, so that it never acts on the next photo.
@@ -53,7 +57,7 @@ export function PhotoViewer({ photos, initialPhotoId, onEndReached }: Props): Re
           currentIndex={index}
           onIndexChange={trackIndex}
           onTap={toggleControls}
-          onDismiss={navigation.goBack}
+          onDismiss={closeViewer}
         />
         {areControlsVisible && (
           <ViewerControls

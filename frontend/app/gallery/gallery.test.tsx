@@ -1,4 +1,3 @@
-
 import { setAppState } from '@dev/testing/appState';
 import { openDrive } from '@dev/testing/driveApp';
 import { pressShutter } from '@dev/testing/driveGestures';

@@ -1,4 +1,3 @@
-
 import { setAppState } from '@dev/testing/appState';
 import { storePhoto } from '@dev/testing/photoHarness';
 import { createPhotoServer } from '@dev/testing/photoServer';
@@ -107,6 +106,16 @@ describe('position', () => {
     await syncPhotos();
 
     expect(screen.queryByText('Delete this photo?')).toBeNull();
+  });
+
+  it('closes only the viewer when a pull is reported on several frames', async () => {
+    await openViewer();
+    const { onVerticalPull } = screen.UNSAFE_getByType(Gallery).props;
+
+    for (const translateY of [250, 300]) onVerticalPull({ translateY });
+    await advanceTime();
+
+    expect(queryHeading('Gallery')).toBeOnTheScreen();
   });
 
   it('stays within the day when opened from a diary entry', async () => {
