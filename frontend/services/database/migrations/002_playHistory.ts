@@ -38,6 +38,10 @@ export const CREATE_PLAY_HISTORY = `
   ) STRICT;
   CREATE INDEX play_sessions_by_user ON play_sessions (user_id, start_date, started_at, id);
   CREATE INDEX play_sessions_by_pet ON play_sessions (pet_id, start_date, started_at, id);
+  -- Covers the statistics queries. It has no running rows, so telemetry does not update it.
+  CREATE INDEX play_sessions_counted
+    ON play_sessions (user_id, pet_id, start_date, active_sec, interactions, interruption_reason, state)
+    WHERE state IN ('ended', 'interrupted');
   CREATE INDEX play_sessions_unresolved ON play_sessions (user_id, started_at)
     WHERE state IN ('starting', 'running', 'dropped') OR interruption_reason = 'linkLost';
 
