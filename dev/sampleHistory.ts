@@ -1,6 +1,6 @@
 import { toLocalDate } from '@/lib/dates';
 import { getDiaryText } from '@/lib/diaryText';
-import { INTENSITIES, type InterruptionReason, type PlaySession } from '@/lib/models';
+import { INTENSITIES, type PlaySession } from '@/lib/models';
 import { getMood } from '@/lib/mood';
 import type { SqlConnection } from '@/services/adapters/types';
 import type { Database } from '@/services/database/database';
@@ -21,8 +21,6 @@ const INTERRUPTION_INTERVAL_DAYS = 19;
 export interface SampleHistoryOptions {
   /** The number of days to fill, ending today. */
   dayCount?: number;
-  /** Makes today's play sessions interrupted. */
-  todayInterruptionReason?: InterruptionReason;
 }
 
 export type FinishedPlayFields = Pick<PlaySession, 'petId' | 'robotId' | 'startedAt'> &
@@ -97,7 +95,7 @@ export async function replaceSampleRobot(sql: SqlConnection, userId: string): Pr
 function buildSamplePlays(
   ids: Pick<PlaySession, 'petId' | 'robotId'>,
   petIndex: number,
-  { dayCount = 400, todayInterruptionReason }: SampleHistoryOptions,
+  { dayCount = 340 }: SampleHistoryOptions,
 ): FinishedPlayFields[] {
   const now = Date.now();
   const plays = Array.from({ length: dayCount }, (_, daysAgo): FinishedPlayFields => {
@@ -105,7 +103,6 @@ function buildSamplePlays(
     const activeMin = getCyclicItem(ACTIVE_MINUTES, patternIndex);
     const startHour = 8.75 + ((patternIndex * 2.5) % 11);
     const isInterrupted = patternIndex % INTERRUPTION_INTERVAL_DAYS === 2;
-    const earlierReason = isInterrupted ? 'batteryDepleted' : null;
     return {
       ...ids,
       playId: patternIndex + 3,
@@ -113,7 +110,7 @@ function buildSamplePlays(
       startedAt: Math.min(startOfDay(addDays(now, -daysAgo)).getTime() + startHour * HOUR_MS, now),
       activeSec: activeMin * 60,
       interactions: Math.round(activeMin * getCyclicItem(INTERACTIONS_PER_MIN, patternIndex)),
-      interruptionReason: daysAgo === 0 ? (todayInterruptionReason ?? null) : earlierReason,
+      interruptionReason: isInterrupted ? 'batteryDepleted' : null,
     };
   });
   return plays.filter(({ activeSec }) => activeSec !== 0);

@@ -50,6 +50,7 @@ test('diary', async ({ page, captureScreen }) => {
   await getButton(page, /Change pet/).click();
   await captureScreen('diary-change-pet');
   await page.getByRole('dialog').getByRole('radio', { name: LONG_NAME }).click();
+  await expect(getText(page, new RegExp(`^${LONG_NAME} ·`))).toBeVisible();
   await getButton(page, 'Delete entry').click();
   await page.getByRole('checkbox').click();
   await captureScreen('diary-delete');
@@ -98,16 +99,20 @@ test('stats', async ({ page, captureScreen }) => {
   await expect(getText(page, '18 min of play')).toBeVisible();
   await captureScreen('stats-one-bar');
 
-  await addPet(page, LONG_NAME, 'Dog');
   await loadSampleHistory(page);
+  await addPet(page, LONG_NAME, 'Dog');
   await openTab(page, 'Stats');
   await page.getByRole('radio', { name: 'Mochi' }).click();
+  await expect(getText(page, /in the 7 days before$/)).toBeVisible();
   await tapChart(page, 0.53);
   await captureScreen('stats-7-days');
   await openTab(page, '30 days');
+  await expect(getText(page, /in the 30 days before$/)).toBeVisible();
+  await getText(page, /Tap a bar$/).scrollIntoViewIfNeeded();
   await captureScreen('stats-30-days');
   await openTab(page, '12 months');
-  await tapChart(page, 0.91);
+  await expect(page.getByRole('img', { name: /^Play per month/ })).toBeVisible();
+  await tapChart(page, 0.84);
   await captureScreen('stats-12-months');
   await getText(page, /^Minutes are active time/).scrollIntoViewIfNeeded();
   await captureScreen('stats-streak');

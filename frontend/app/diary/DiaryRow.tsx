@@ -14,6 +14,8 @@ import { getShownMood, type DiaryEntryDetails } from '@/lib/diary';
 import { getDiarySummary } from '@/lib/diaryText';
 import { formatDuration } from '@/lib/quantities';
 
+const AVATAR_SIZE = 44;
+
 export function DiaryRow({ entry }: { entry: DiaryEntryDetails }): ReactElement | null {
   const navigation = useNavigation();
   const isCompact = useIsCompact();
@@ -26,29 +28,33 @@ export function DiaryRow({ entry }: { entry: DiaryEntryDetails }): ReactElement 
       onPress={() => navigation.navigate('DiaryEntry', { entryId: entry.id })}
       style={styles.card}
     >
-      <PetAvatar pet={pet} size={44} mood={getShownMood(entry)} />
-      <View style={styles.content}>
-        <View style={styles.header}>
-          <View style={styles.title}>
-            <Text variant="bodyStrong" numberOfLines={1}>
-              {pet.name}
-            </Text>
-            <Text variant="label" color="textMuted">
-              {formatTime(entry.startedAt)} · {formatDuration(entry.activeSec)}
-            </Text>
-          </View>
-          {!isCompact && chip}
+      <View style={styles.header}>
+        <PetAvatar pet={pet} size={AVATAR_SIZE} mood={getShownMood(entry)} />
+        <View style={styles.title}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {pet.name}
+          </Text>
+          <Text variant="label" color="textMuted">
+            {formatTime(entry.startedAt)} · {formatDuration(entry.activeSec)}
+          </Text>
         </View>
-        <Text variant="label">{getDiarySummary(entry)}</Text>
-        {isCompact && <View style={styles.header}>{chip}</View>}
+        {!isCompact && chip}
+      </View>
+      <View style={isCompact ? styles.compactFooter : styles.footer}>
+        <Text variant="label" style={styles.summary}>
+          {getDiarySummary(entry)}
+        </Text>
+        {isCompact && chip}
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: SPACING.md, padding: 14, marginBottom: SPACING.md },
-  content: { flex: 1, gap: 6 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  card: { gap: 6, padding: 14, marginBottom: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
+  footer: { flexDirection: 'row', paddingLeft: AVATAR_SIZE + SPACING.md },
+  compactFooter: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  summary: { flex: 1 },
 });

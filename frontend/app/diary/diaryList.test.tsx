@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DIARY_PAGE_SIZE } from '@/services/database/diaryRepository';
 import { createPlayRecorder } from '@dev/testing/playHistory';
-import { advanceTime, launchApp, pressButton, pressControl, pressTab } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  launchApp,
+  pressButton,
+  pressControl,
+  pressTab,
+} from '@dev/testing/renderApp';
 import { buildPet } from '@dev/testing/testDatabase';
 import { createSignedInPhone } from '@dev/testing/testPhone';
 

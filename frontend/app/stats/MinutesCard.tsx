@@ -27,7 +27,7 @@ export function MinutesCard({ pet, stats }: { pet: Pet; stats: Stats }): ReactEl
         {formatPeriod(period)}
       </Text>
       <View style={styles.row}>
-        <Text variant="display">
+        <Text variant="display" isTabular>
           {totalMin.toLocaleString()}
           <Text variant="bodyStrong"> min of play</Text>
         </Text>
@@ -35,7 +35,7 @@ export function MinutesCard({ pet, stats }: { pet: Pet; stats: Stats }): ReactEl
       </View>
       {changePct !== null && (
         <Text variant="caption" color="textMuted">
-          Compared with {previousTotalMin.toLocaleString()} min in {PREVIOUS_PERIOD_LABELS[range]}
+          vs {previousTotalMin.toLocaleString()} min {PREVIOUS_PERIOD_LABELS[range]}
         </Text>
       )}
       {playSessionCount === 0 ? (
@@ -48,8 +48,7 @@ export function MinutesCard({ pet, stats }: { pet: Pet; stats: Stats }): ReactEl
         </View>
       ) : (
         <>
-          {/* The key clears the selected bar when the bars stand for other dates or another pet. */}
-          <MinutesChart key={`${pet.id}/${period.firstDate}`} stats={stats} goalMin={goalMin} />
+          <MinutesChart petId={pet.id} stats={stats} goalMin={goalMin} />
           <View style={styles.row}>
             <Text variant="caption" color="textMuted">
               {formatCount(playSessionCount, 'session')} · Tap a bar
@@ -63,9 +62,9 @@ export function MinutesCard({ pet, stats }: { pet: Pet; stats: Stats }): ReactEl
 }
 
 function ChangeChip({ changePct }: { changePct: number }): ReactElement {
-  if (changePct > 0) return <Chip label={`Up ${changePct}%`} icon="arrow-up" tone="success" />;
-  if (changePct < 0) return <Chip label={`Down ${-changePct}%`} icon="arrow-down" tone="neutral" />;
-  return <Chip label="About the same" icon="reorder-two" tone="neutral" />;
+  if (changePct > 0) return <Chip label={`+${changePct}%`} icon="arrow-up" tone="success" />;
+  if (changePct < 0) return <Chip label={`−${-changePct}%`} icon="arrow-down" tone="neutral" />;
+  return <Chip label="0%" icon="reorder-two" tone="neutral" />;
 }
 
 const styles = StyleSheet.create({

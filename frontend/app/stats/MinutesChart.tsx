@@ -20,13 +20,27 @@ interface Props {
   goalMin?: number;
 }
 
+export function MinutesChart({ petId, stats, goalMin }: Props & { petId: string }): ReactElement {
+  const [width, setWidth] = useState(0);
+  // The key clears the selected bar when the bars stand for another pet or other dates.
+  const key = `${petId}/${stats.period.firstDate}`;
+  return (
+    <View
+      testID="minutes-chart"
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={styles.container}
+    >
+      {width > 0 && <SelectableBars key={key} stats={stats} goalMin={goalMin} width={width} />}
+    </View>
+  );
+}
+
 /**
  * chart-kit detects taps only on a bar, which makes a low bar too small a target. It is therefore
  * given columns of the axis's full height, and `renderColumn` draws each bar inside its column.
  */
-export function MinutesChart({ stats, goalMin }: Props): ReactElement {
+function SelectableBars({ stats, goalMin, width }: Props & { width: number }): ReactElement {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
   const [selection, setSelection] = useState<{ index: number; x: number } | null>(null);
   const { range, bars } = stats;
   const { maxMin, stepCount } = getValueAxis(bars, goalMin);
@@ -56,41 +70,34 @@ export function MinutesChart({ stats, goalMin }: Props): ReactElement {
   }
 
   return (
-    <View
-      testID="minutes-chart"
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={styles.container}
-    >
-      {width > 0 && (
-        <BarChart
-          data={bars.map(({ date }) => ({ date, columnMin: maxMin }))}
-          xKey="date"
-          yKey="columnMin"
-          width={width}
-          height={CHART_HEIGHT}
-          yDomain={[0, maxMin]}
-          yTickCount={stepCount}
-          barWidthRatio={0.8}
-          labelStrategy="show"
-          formatXLabel={(date, index) => formatAxisLabel(range, String(date), index)}
-          renderBar={renderColumn}
-          selectionAnimation={false}
-          tooltip={false}
-          interaction={{
-            onSelect: ({ dataIndex, position }) =>
-              setSelection({ index: dataIndex, x: position.x }),
-            onDeselect: () => setSelection(null),
-          }}
-          accessibilityLabel={describeChart(stats)}
-          theme={{
-            background: 'transparent',
-            plotBackground: 'transparent',
-            grid: colors.border,
-            mutedText: colors.textMuted,
-            typography: { fontFamily: FONTS.regular, axisLabelSize: 11 },
-          }}
-        />
-      )}
+    <>
+      <BarChart
+        data={bars.map(({ date }) => ({ date, columnMin: maxMin }))}
+        xKey="date"
+        yKey="columnMin"
+        width={width}
+        height={CHART_HEIGHT}
+        yDomain={[0, maxMin]}
+        yTickCount={stepCount}
+        barWidthRatio={0.8}
+        labelStrategy="show"
+        formatXLabel={(date, index) => formatAxisLabel(range, String(date), index)}
+        renderBar={renderColumn}
+        selectionAnimation={false}
+        tooltip={false}
+        interaction={{
+          onSelect: ({ dataIndex, position }) => setSelection({ index: dataIndex, x: position.x }),
+          onDeselect: () => setSelection(null),
+        }}
+        accessibilityLabel={describeChart(stats)}
+        theme={{
+          background: 'transparent',
+          plotBackground: 'transparent',
+          grid: colors.border,
+          mutedText: colors.textMuted,
+          typography: { fontFamily: FONTS.regular, axisLabelSize: 11 },
+        }}
+      />
       {selectedBar && (
         <BarTooltip
           text={describeBar(range, selectedBar)}
@@ -98,7 +105,7 @@ export function MinutesChart({ stats, goalMin }: Props): ReactElement {
           chartWidth={width}
         />
       )}
-    </View>
+    </>
   );
 }
 

@@ -62,7 +62,7 @@ function Figure({ icon, value, label }: FigureProps): ReactElement {
   return (
     <Card accessible style={styles.figure}>
       <IconTile icon={icon} />
-      <Text variant="title" style={styles.value}>
+      <Text variant="title" isTabular style={styles.value}>
         {value}
       </Text>
       <Text variant="label" color="textMuted">

@@ -20,15 +20,15 @@ export function StreakCard({ pet }: { pet: Pet }): ReactElement | null {
       <ListRow
         leading={<IconTile icon={hasStreak ? 'flame' : 'flame-outline'} />}
         label={hasStreak ? `${progress.streakDayCount}-day streak` : 'No streak right now'}
-        description={describeNextStep(progress, pet.dailyGoalMin)}
+        description={describeStreak(progress, pet.dailyGoalMin)}
         onPress={() => navigation.navigate('PetEdit', { petId: pet.id })}
       />
     </ListGroup>
   );
 }
 
-function describeNextStep({ todayMin, streakDayCount }: DailyProgress, goalMin: number): string {
-  if (todayMin >= goalMin) return `Today’s ${goalMin} min goal is done.`;
-  const outcome = streakDayCount > 0 ? 'keeps it going' : 'starts one';
-  return `${goalMin - todayMin} min more today reaches the ${goalMin} min goal and ${outcome}.`;
+function describeStreak({ todayMin }: DailyProgress, goalMin: number): string {
+  const today =
+    todayMin >= goalMin ? 'Today counts already.' : `${goalMin - todayMin} min to go today.`;
+  return `Days in a row at ${goalMin} min or more. ${today}`;
 }

@@ -7,7 +7,7 @@ export const RANGE_LABELS: Record<StatsRange, string> = {
 };
 
 export const PREVIOUS_PERIOD_LABELS: Record<StatsRange, string> = {
-  week: 'the 7 days before',
-  month: 'the 30 days before',
-  year: 'the same period a year earlier',
+  week: 'in the 7 days before',
+  month: 'in the 30 days before',
+  year: 'a year earlier',
 };

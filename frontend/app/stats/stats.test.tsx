@@ -50,11 +50,19 @@ describe('with three play sessions', () => {
     );
   });
 
+  it('shows the minutes of today’s bar on Home', async () => {
+    await launchApp(phone);
+
+    expect(screen.getByText('16 of 30 min today')).toBeOnTheScreen();
+  });
+
   it('draws the bars in proportion to their minutes', async () => {
     await openStats();
 
     const rects = getChart().findAll((node) => node.type === 'RNSVGRect' && node.props.rx === 5);
-    const [fridayHeight, sundayHeight] = rects.map(({ props }) => props.height).filter((h) => h > 2);
+    const [fridayHeight, sundayHeight] = rects
+      .map(({ props }) => props.height)
+      .filter((h) => h > 2);
     expect(sundayHeight / fridayHeight).toBeCloseTo(16 / 20);
   });
 
@@ -93,7 +101,9 @@ describe('with three play sessions', () => {
     await openStats();
     await pressTab('12 months');
 
-    expect(getChart()).toHaveAccessibleName('Play per month. Jan 2027: 36 min. 11 months with 0 min.');
+    expect(getChart()).toHaveAccessibleName(
+      'Play per month. Jan 2027: 36 min. 11 months with 0 min.',
+    );
   });
 
   it.each([
@@ -107,9 +117,9 @@ describe('with three play sessions', () => {
   });
 
   it.each([
-    [1800, 'Up 20%'],
-    [4320, 'Down 50%'],
-    [2160, 'About the same'],
+    [1800, '+20%'],
+    [4320, '−50%'],
+    [2160, '0%'],
   ])('compares with %i s in the previous period', async (activeSec, label) => {
     await addPlay('2027-01-01T09:00', { activeSec });
     await openStats();
@@ -120,7 +130,7 @@ describe('with three play sessions', () => {
   it('shows no change when the previous period has no minutes', async () => {
     await openStats();
 
-    expect(screen.queryByText(/^Compared with/)).toBeNull();
+    expect(screen.queryByText(/^vs /)).toBeNull();
   });
 
   it('shows the empty state for a pet with no play', async () => {
@@ -144,7 +154,7 @@ it('shows the streak and the minutes that keep it going', async () => {
   await addPlay('2027-01-10T09:00', { activeSec: 1080 });
   await openStats();
 
-  expect(screen.getByRole('button', { name: /2-day streak/ })).toHaveTextContent(/12 min more/);
+  expect(screen.getByRole('button', { name: /2-day streak/ })).toHaveTextContent(/12 min to go/);
 });
 
 it('moves the range when the app stays open past midnight', async () => {

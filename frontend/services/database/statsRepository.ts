@@ -26,7 +26,7 @@ export interface StatsRepository {
 
 /** Takes the user id and the pet id as its parameters. */
 const FROM_COUNTED_PLAY_SESSIONS = `
-  FROM play_sessions INDEXED BY play_sessions_by_pet
+  FROM play_sessions
   WHERE user_id = ? AND pet_id = ? AND ${IS_FINISHED}`;
 
 const BUCKET_DATE: Record<BucketUnit, string> = {
