@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getButton, getText, getTextbox, openTab, savePet, signUp } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { loadSampleHistory } from '../support/history';
+import { loadSamplePhotos } from '../support/photos';
 import { pairRobot, startPlay, updateRobot } from '../support/robot';
 
 const LONG_NAME = 'Sir Wigglesworth of Marmaladia';
@@ -39,11 +40,23 @@ test('diary', async ({ page, captureScreen }) => {
 
   await addPet(page, 'Biscuit', 'Dog');
   await addPet(page, LONG_NAME, 'Other');
-  await loadSampleHistory(page, { dayCount: 40 });
+  await loadSampleHistory(page, { dayCount: 5 });
   await openTab(page, 'Diary');
   await expect(getText(page, 'Yesterday')).toBeAttached();
   await captureScreen('diary-list');
 
+  await openEntry(page, /^Sir.*Calm/);
+  await captureScreen('diary-entry-long-name');
+  await getButton(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Mochi' }).click();
+  await openEntry(page, /battery ran out/);
+  await captureScreen('diary-entry-cut-short');
+});
+
+test('editing a diary entry', async ({ page, captureScreen }) => {
+  await addPet(page, LONG_NAME, 'Other');
+  await loadSamplePhotos(page, { dailyCounts: [3] });
+  await loadSampleHistory(page, { dayCount: 1 });
   await openEntry(page, /^Mochi.*Happy/);
   await getTextbox(page, 'Your note').fill('Found her asleep on the robot when I got home.');
   await captureScreen('diary-entry');
@@ -58,15 +71,6 @@ test('diary', async ({ page, captureScreen }) => {
   await getTextbox(page, 'Your note').fill('Zoomies all over the hall. '.repeat(19));
   await getText(page, /^Not saved/).scrollIntoViewIfNeeded();
   await captureScreen('diary-note-too-long');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard').click();
-
-  await openEntry(page, /^Sir.*Excited|^Sir.*Calm/);
-  await captureScreen('diary-entry-long-name');
-  await getButton(page, 'Back').click();
-  await page.getByRole('radio', { name: 'Mochi' }).click();
-  await openEntry(page, /battery ran out/);
-  await captureScreen('diary-entry-cut-short');
 });
 
 test('provisional diary entry', async ({ page, captureScreen }) => {

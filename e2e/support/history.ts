@@ -1,4 +1,3 @@
-import type { SampleHistoryOptions } from '@dev/sampleHistory';
 import { expect, type Page } from '@playwright/test';
 
 import { getText } from './app';
@@ -6,7 +5,7 @@ import { getText } from './app';
 /** Replaces the sample history of every pet. The app restarts, and ends on Home. */
 export async function loadSampleHistory(
   page: Page,
-  options: SampleHistoryOptions = {},
+  options: { dayCount?: number } = {},
 ): Promise<void> {
   await page.evaluate(`pouncerDev.loadSampleHistory(${JSON.stringify(options)})`);
   await expect(getText(page, 'Latest from the diary')).toBeVisible();
