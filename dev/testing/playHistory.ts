@@ -1,8 +1,9 @@
-import { buildPet, createTestDatabase, USER_ID } from './testDatabase';
-
 import { createDiaryRepository } from '@/services/database/diaryRepository';
 import { createPetRepository } from '@/services/database/petRepository';
 import { createStatsRepository } from '@/services/database/statsRepository';
+
+import { buildPet, createTestDatabase, USER_ID } from './testDatabase';
+
 import { insertFinishedPlay, replaceSampleRobot } from '@dev/sampleHistory';
 
 /**

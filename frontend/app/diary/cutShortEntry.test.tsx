@@ -1,8 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-
 import { createPairedPhone } from '@dev/testing/pairedPhone';
 import { createPlayRecorder } from '@dev/testing/playHistory';
 import { advanceTime, enterText, launchApp, pressButton, pressTab } from '@dev/testing/renderApp';
+import { act, screen } from '@testing-library/react-native';
 
 const MOOD_LABEL = /^(Calm|Happy|Excited)$/;
 const UPDATE_PROMISE = /This entry will update/;

@@ -1,6 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { DIARY_PAGE_SIZE } from '@/services/database/diaryRepository';
 import { createPlayRecorder } from '@dev/testing/playHistory';
 import {
   advanceTime,
@@ -11,6 +8,9 @@ import {
 } from '@dev/testing/renderApp';
 import { buildPet } from '@dev/testing/testDatabase';
 import { createSignedInPhone } from '@dev/testing/testPhone';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { DIARY_PAGE_SIZE } from '@/services/database/diaryRepository';
 
 let phone, addPlay;
 

@@ -1,9 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { setAppState } from '@dev/testing/appState';
 import { createPlayRecorder } from '@dev/testing/playHistory';
 import { enterText, launchApp, pressButton, pressTab, restartApp } from '@dev/testing/renderApp';
 import { createSignedInPhone } from '@dev/testing/testPhone';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const NOTE = 'Found her asleep on the robot.';
 const LONG_NOTE = 'a'.repeat(503);

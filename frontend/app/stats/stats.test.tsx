@@ -1,10 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { setAppState } from '@dev/testing/appState';
 import { createPlayRecorder } from '@dev/testing/playHistory';
 import { advanceTime, launchApp, pressControl, pressTab } from '@dev/testing/renderApp';
 import { buildPet } from '@dev/testing/testDatabase';
 import { createSignedInPhone } from '@dev/testing/testPhone';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const CHART_WIDTH = 340;
 

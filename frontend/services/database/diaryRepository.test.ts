@@ -1,7 +1,7 @@
-import { createDiaryRepository, DIARY_PAGE_SIZE } from './diaryRepository';
-
 import { createTestHistory } from '@dev/testing/playHistory';
 import { OTHER_USER_ID } from '@dev/testing/testDatabase';
+
+import { createDiaryRepository, DIARY_PAGE_SIZE } from './diaryRepository';
 
 let database, pet, otherPet, diary, stats, addPlay;
 

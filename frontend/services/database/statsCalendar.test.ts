@@ -1,6 +1,7 @@
-import { toLocalDate } from '@/lib/dates';
 import { createTestHistory } from '@dev/testing/playHistory';
 import { setTimeZone } from '@dev/testing/timeZone';
+
+import { toLocalDate } from '@/lib/dates';
 
 let pet, stats, addPlay;
 

@@ -1,7 +1,7 @@
-import { createStatsRepository } from './statsRepository';
-
 import { createTestHistory } from '@dev/testing/playHistory';
 import { OTHER_USER_ID } from '@dev/testing/testDatabase';
+
+import { createStatsRepository } from './statsRepository';
 
 const TODAY = '2027-01-10';
 
