@@ -7,9 +7,7 @@ import { getGalleryDirectory, getPetPhotoDirectory } from '@/services/storagePat
 
 import { createSignedInPhone } from './testPhone';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
+/** Requires fake timers. */
 export const flushTasks = () => jest.advanceTimersByTimeAsync(10);
 
 export const FULL_USER_DATA = { petCount: 1, fileCount: 2, hasSettings: true };

@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { enterCredentials, getButton, getText, getTextbox, openApp, openTab, savePet, signUp } from '../support/app';
+import {
+  enterCredentials,
+  getButton,
+  getText,
+  getTextbox,
+  openApp,
+  openTab,
+  savePet,
+  signUp,
+} from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { createUniqueEmail } from '../support/mail';
 import { pairRobot, startPlay } from '../support/robot';
@@ -78,7 +87,7 @@ test('sign-out, expiry and deletion', async ({ page, secondPage, captureScreen }
   await getButton(page, 'Sign in').click();
   await captureScreen('sign-in-again');
   await getButton(page, 'Back').click();
-  await revealText(page, 'Your sign-in has expired');
+  await getButton(page, 'Sign in again').scrollIntoViewIfNeeded();
   await captureScreen('banner-expired');
 
   await getButton(secondPage, 'Delete account').click();

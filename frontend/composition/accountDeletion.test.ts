@@ -31,7 +31,10 @@ async function attemptDeletion() {
   return result.reason?.code;
 }
 
+afterEach(() => jest.useRealTimers());
+
 beforeEach(async () => {
+  jest.useFakeTimers();
   phone = await createPhoneWithUserData();
   services = await startServices(phone);
 });

@@ -24,7 +24,10 @@ let phone;
 const requestAccount = (client) => sendRequest((signal) => client.GET('/account', { signal }));
 const getSockets = () => phone.adapters.openWebSocket.mock.results.map(({ value }) => value);
 
+afterEach(() => jest.useRealTimers());
+
 beforeEach(async () => {
+  jest.useFakeTimers();
   phone = await createPhoneWithUserData();
 });
 

@@ -30,7 +30,7 @@ export function DeleteAccountDialog({ onClose }: ClosableProps): ReactElement {
     return (
       <ConfirmDialog
         title="Sign in first"
-        message="Your sign-in has expired, so nothing was deleted. Sign in again to show that this account is yours."
+        message="Your sign-in has expired. Sign in again to show that this account is yours, then delete it."
         confirmLabel="Sign in"
         onConfirm={openSignInAgain}
         onCancel={onClose}

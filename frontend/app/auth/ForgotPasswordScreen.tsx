@@ -11,13 +11,15 @@ import { createSubmitHandler } from './submitHandler';
 import { PlayScene } from '@/components/art/PlayScene';
 import { Button } from '@/components/ui/Button';
 import { useAppServices } from '@/contexts/ServicesContext';
-import { RESET_CODE_LENGTH, resetRequestSchema } from '@/lib/authForms';
+import { useSignedInUserId } from '@/hooks/useAuth';
+import { resetRequestSchema } from '@/lib/authForms';
 
 export function ForgotPasswordScreen({
   navigation,
   route,
 }: AuthScreenProps<'ForgotPassword'>): ReactElement {
   const { auth } = useAppServices();
+  const isAccountOpen = useSignedInUserId() !== null;
   const form = useForm({ resolver: zodResolver(resetRequestSchema), defaultValues: route.params });
 
   async function requestCode({ email }: { email: string }): Promise<void> {
@@ -36,11 +38,12 @@ export function ForgotPasswordScreen({
       title="Reset password"
       illustration={<PlayScene species="cat" mood="calm" size={96} />}
       heading="Forgot your password?"
-      message={`Enter your account’s email, and we’ll send you an ${RESET_CODE_LENGTH}-digit code.`}
+      message="We’ll email you a code, so that you can choose a new one."
     >
       <EmailField
         control={form.control}
         name="email"
+        readOnly={isAccountOpen}
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />

@@ -35,7 +35,7 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>)
       title="Reset password"
       illustration={<PlayScene species="dog" mood="excited" size={96} />}
       heading="Check your email"
-      message={`If ${email} has an account with a password, we’ve sent it a code. It works for 15 minutes.`}
+      message={`If ${email} has an account with a password, we’ve sent it a code that works for 15\u00A0minutes.`}
     >
       <FormTextField
         control={form.control}

@@ -36,7 +36,7 @@ export function SocialSignIn(): ReactElement | null {
   if (!providers) {
     return (
       <Notice
-        tone="neutral"
+        tone="warning"
         icon="cloud-offline-outline"
         text="Couldn’t load the other ways to sign in."
         action={{ label: 'Try again', onPress: refetchProviders }}

@@ -1,5 +1,10 @@
 import { PASSWORD_RESET_CODE } from '@dev/testLogins';
-import { createPhoneWithUserData, FULL_USER_DATA, NO_USER_DATA, readUserData } from '@dev/testing/accountServices';
+import {
+  createPhoneWithUserData,
+  FULL_USER_DATA,
+  NO_USER_DATA,
+  readUserData,
+} from '@dev/testing/accountServices';
 import { deleteAccountOnServer, revokeTokenOnServer } from '@dev/testing/apiRoutes';
 import { silenceWarnings, submitCredentials } from '@dev/testing/authScreens';
 import { createPairedPhone } from '@dev/testing/pairedPhone';

@@ -1,7 +1,14 @@
 import { WRONG_LOGIN } from '@dev/testLogins';
 import { failRoute, spyOnRoute } from '@dev/testing/apiRoutes';
 import { submitCredentials } from '@dev/testing/authScreens';
-import { advanceTime, enterText, launchApp, pressButton, pressTab, restartApp } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  enterText,
+  launchApp,
+  pressButton,
+  pressTab,
+  restartApp,
+} from '@dev/testing/renderApp';
 import { createTestPhone } from '@dev/testing/testPhone';
 import { fireEvent, screen } from '@testing-library/react-native';
 
