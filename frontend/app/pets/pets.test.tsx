@@ -22,10 +22,9 @@ let phone;
 const listPets = () => createPetRepository(phone.database, phone.userId).listPets();
 
 async function pickBirthDate(date) {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   await pressButton(/Birth date/);
   if (Platform.OS === 'android') {
-    act(() => openDialog.mock.lastCall[0].onValueChange({}, date));
+    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
   } else {
     fireEvent(screen.UNSAFE_getByProps({ display: 'spinner' }), 'valueChange', {}, date);
     await pressButton('Done');
