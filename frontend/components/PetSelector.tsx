@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 
 import { PetAvatar } from './PetAvatar';
 import { Text } from './ui/Text';
@@ -8,6 +8,9 @@ import { Touchable } from './ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { usePets } from '@/hooks/usePets';
+
+/** Leaves part of the previous option in view, which shows that the row scrolls. */
+const SCROLL_MARGIN = 64;
 
 interface Props {
   /** Null selects "All". */
@@ -20,8 +23,16 @@ interface Props {
 /** A row of the user's pets. It scrolls to the screen's edges, through the screen padding. */
 export function PetSelector({ selectedPetId, onSelectPet, onSelectAll }: Props): ReactElement {
   const pets = usePets();
+  const scrollView = useRef<ScrollView>(null);
+  const [offsetsByPetId, setOffsetsByPetId] = useState<Record<string, number>>({});
+  const selectedOffset = offsetsByPetId[selectedPetId ?? ''] ?? 0;
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: Math.max(selectedOffset - SCROLL_MARGIN, 0) });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="radiogroup"
       aria-label="Pet"
@@ -39,20 +50,23 @@ export function PetSelector({ selectedPetId, onSelectPet, onSelectAll }: Props):
           avatar={<PetAvatar pet={pet} size={34} />}
           isSelected={pet.id === selectedPetId}
           onPress={() => onSelectPet(pet.id)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetsByPetId((offsets) => ({ ...offsets, [pet.id]: layout.x }))
+          }
         />
       ))}
     </ScrollView>
   );
 }
 
-interface PetOptionProps {
+interface PetOptionProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   avatar?: ReactNode;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function PetOption({ label, avatar, isSelected, onPress }: PetOptionProps): ReactElement {
+function PetOption({ label, avatar, isSelected, onPress, onLayout }: PetOptionProps): ReactElement {
   const { colors } = useTheme();
   const appearance = isSelected
     ? { backgroundColor: colors.accentSurface, borderColor: colors.accentText }
@@ -62,6 +76,7 @@ function PetOption({ label, avatar, isSelected, onPress }: PetOptionProps): Reac
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.option, appearance]}
     >
       {avatar}
