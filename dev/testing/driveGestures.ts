@@ -5,6 +5,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { advanceTime } from './renderApp';
 
+/** gesture-handler does not export its `TouchEventType`. */
+const TOUCHES_UP_EVENT_TYPE = 3;
+
 /** Far above the track, in its coordinates: full throttle, and no steering on a slider. */
 export const FAR_AHEAD = { x: 98, y: -10_000 };
 export const FAR_RIGHT = { x: 10_000, y: 98 };
@@ -41,6 +44,12 @@ export async function holdControl(controlId, point = FAR_AHEAD) {
     },
     // A pan that has not moved fails on iOS when the thumb lifts.
     release: () => changeState(currentState === State.ACTIVE ? State.END : State.FAILED),
+    liftWithoutFinalizing: () =>
+      emitEvent('onGestureHandlerEvent', {
+        state: currentState,
+        eventType: TOUCHES_UP_EVENT_TYPE,
+        numberOfTouches: 0,
+      }),
     cancel: () => changeState(State.CANCELLED),
   };
 }

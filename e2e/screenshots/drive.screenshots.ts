@@ -68,6 +68,8 @@ test('drive locks and camera problems', async ({ page, captureScreen }) => {
   await updateRobot(page, { hasFault: false });
   await updateBluetooth(page, { state: 'poweredOff' });
   await captureState('Bluetooth is off', 'drive-bluetooth-off');
+  await updateBluetooth(page, { state: 'unauthorized' });
+  await captureState('Bluetooth is blocked', 'drive-bluetooth-blocked');
   await updateBluetooth(page, { state: 'poweredOn' });
 
   await openTab(page, 'Joystick');

@@ -20,13 +20,14 @@ export function DriveBackground({ isDimmed, children }: Props): ReactElement {
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="driveBackdrop" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.accentSurface} />
+            <Stop offset="0" stopColor={colors.background} />
+            <Stop offset="0.55" stopColor={colors.accentSurface} />
             <Stop offset="1" stopColor={colors.headerDisc} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#driveBackdrop)" />
         {RING_RADII.map((radius) => (
-          <Circle key={radius} cx="50%" cy="39%" r={radius} fill={colors.accent} opacity={0.04} />
+          <Circle key={radius} cx="50%" cy="39%" r={radius} fill={colors.accent} opacity={0.025} />
         ))}
       </Svg>
       {children}

@@ -11,8 +11,8 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useSetting';
 
 // The regular sizes fit a 360 pt screen, and the compact sizes a 320 pt screen.
-const REGULAR_SIZES = { height: 248, joystick: 196, steering: 192, button: 120 };
-const COMPACT_SIZES = { height: 228, joystick: 176, steering: 168, button: 104 };
+const REGULAR_SIZES = { height: 256, joystick: 196, steering: 192, button: 120 };
+const COMPACT_SIZES = { height: 236, joystick: 176, steering: 168, button: 104 };
 
 interface Props extends DriveControlProps {
   photoBar: ReactNode;

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PetDialog } from '@/components/PetDialog';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { OptionDialog } from '@/components/ui/OptionDialog';
-import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
 import { useSelectedPet } from '@/hooks/usePets';
 import { useSetting } from '@/hooks/useSetting';
 import { SPEED_LIMITS_PCT, type SpeedLimitPct } from '@/lib/settings';
@@ -20,7 +18,7 @@ const SPEED_LIMIT_OPTIONS = SPEED_LIMITS_PCT.map((value) => ({
   description: SPEED_LIMIT_DESCRIPTIONS[value],
 }));
 
-export type DriveDialogName = 'speedLimit' | 'pet' | 'cameraPermission';
+export type DriveDialogName = 'speedLimit' | 'pet';
 
 interface Props {
   name: DriveDialogName;
@@ -30,7 +28,6 @@ interface Props {
 export function DriveDialog({ name, onClose }: Props): ReactElement {
   const [speedLimitPct, setSpeedLimitPct] = useSetting('speedLimitPct');
   const [pet, selectPet] = useSelectedPet();
-  const openSystemSettings = useOpenSystemSettings();
 
   switch (name) {
     case 'speedLimit':
@@ -50,20 +47,6 @@ export function DriveDialog({ name, onClose }: Props): ReactElement {
           selectedPetId={pet?.id ?? null}
           onSelectPet={selectPet}
           onClose={onClose}
-        />
-      );
-    case 'cameraPermission':
-      return (
-        <ConfirmDialog
-          title="Turn on the camera"
-          message="To take photos while you drive, allow the camera for Pouncer in your phone’s settings."
-          confirmLabel="Open settings"
-          cancelLabel="Not now"
-          onConfirm={() => {
-            onClose();
-            openSystemSettings();
-          }}
-          onCancel={onClose}
         />
       );
   }

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CameraSettingsPrompt } from './CameraSettingsPrompt';
 import { DriveBackground } from './DriveBackground';
 import { DriveControls } from './DriveControls';
 import { DriveDialog, type DriveDialogName } from './DriveDialog';
@@ -29,6 +30,7 @@ export function DriveScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [dialogName, setDialogName] = useState<DriveDialogName | null>(null);
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
   const [message, showMessage] = useStatusMessage();
 
   const lock = useRobotStore(({ connection, telemetry }) => getDriveLock(connection, telemetry));
@@ -43,7 +45,7 @@ export function DriveScreen(): ReactElement {
     if (permission.status === 'granted') takePhoto();
     else if (controller.hasHeldControl())
       showMessage('Let go of the controls to turn on the camera.', 'warning');
-    else if (permission.status === 'denied') setDialogName('cameraPermission');
+    else if (permission.status === 'denied') setIsPromptOpen(true);
     else permission.requestPermissions();
   }
 
@@ -61,6 +63,11 @@ export function DriveScreen(): ReactElement {
             lock={lock}
             cameraProblem={getCameraProblem(permission.status, hasMountError)}
             message={message}
+            prompt={
+              isPromptOpen && permission.status === 'denied' ? (
+                <CameraSettingsPrompt onClose={() => setIsPromptOpen(false)} />
+              ) : null
+            }
           />
           <DriveControls
             controller={controller}

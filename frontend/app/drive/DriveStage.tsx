@@ -14,10 +14,10 @@ import type { DriveLock } from '@/lib/driveLock';
 const MIN_HEIGHT_FOR_LARGE_ART = 270;
 
 const CAMERA_NOTES = {
-  off: { title: 'The camera is off', text: 'You can still drive. Tap the shutter to turn it on.' },
+  off: { title: 'The camera is off', text: 'You can still drive.\nTap the shutter to turn it on.' },
   unavailable: {
     title: 'The camera isn’t available',
-    text: 'You can still drive. Another app may be using it.',
+    text: 'You can still drive.\nAnother app may be using it.',
   },
 };
 
@@ -27,10 +27,12 @@ interface Props {
   lock: DriveLock | null;
   cameraProblem: CameraProblem | null;
   message: StatusMessage | null;
+  /** Replaces the lock's card and the camera's note. */
+  prompt: ReactElement | null;
 }
 
 /** The area between the header and the controls. It is empty while nothing needs explaining. */
-export function DriveStage({ lock, cameraProblem, message }: Props): ReactElement {
+export function DriveStage({ lock, cameraProblem, message, prompt }: Props): ReactElement {
   const [pet] = useSelectedPet();
   const [isTall, setIsTall] = useState(false);
   return (
@@ -41,8 +43,9 @@ export function DriveStage({ lock, cameraProblem, message }: Props): ReactElemen
       }
     >
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        {lock && <LockCard lock={lock} hasArt={isTall} />}
-        {!lock && cameraProblem && (
+        {prompt}
+        {!prompt && lock && <LockCard lock={lock} hasArt={isTall} />}
+        {!prompt && !lock && cameraProblem && (
           <>
             <PlayScene species={pet?.species ?? 'cat'} size={isTall ? 160 : 88} />
             <Text role="heading" variant="heading" isCentered style={styles.title}>

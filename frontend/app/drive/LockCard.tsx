@@ -1,14 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { overlayStyles } from './overlayStyles';
+import { StageCard, type CardAction } from './StageCard';
 
 import { RobotArt } from '@/components/art/RobotArt';
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
-import { OVERLAY_COLORS } from '@/constants/colors';
 import { DRIVE_MIN_BATTERY_PCT } from '@/constants/limits';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
 import { useIsStopPending, useRobotNickname, useStopPlay } from '@/hooks/useRobot';
 import type { DriveLock } from '@/lib/driveLock';
@@ -77,47 +72,16 @@ export function LockCard({ lock, hasArt }: { lock: DriveLock; hasArt: boolean })
   const stopPlay = useStopPlay();
   const isStopPending = useIsStopPending();
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-
+  const actions: Partial<Record<DriveLock, CardAction[]>> = {
+    playing: [{ label: 'Stop play', icon: 'stop', isBusy: isStopPending, onPress: stopPlay }],
+    permissionDenied: [{ label: 'Open settings', onPress: openSystemSettings }],
+  };
   return (
-    <View style={[overlayStyles.pill, styles.card]}>
-      {hasArt && <RobotArt size={80} face={face} />}
-      <Text
-        role="heading"
-        variant={hasArt ? 'title' : 'heading'}
-        isCentered
-        maxFontSizeMultiplier={1.5}
-      >
-        {title}
-      </Text>
-      <Text variant="label" color="textMuted" isCentered>
-        {text}
-      </Text>
-      {lock === 'playing' && (
-        <Button
-          label="Stop play"
-          icon="stop"
-          isBusy={isStopPending}
-          onPress={stopPlay}
-          style={styles.action}
-        />
-      )}
-      {lock === 'permissionDenied' && (
-        <Button label="Open settings" onPress={openSystemSettings} style={styles.action} />
-      )}
-    </View>
+    <StageCard
+      art={hasArt && <RobotArt size={80} face={face} />}
+      title={title}
+      text={text}
+      actions={actions[lock]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    width: '100%',
-    maxWidth: 310,
-    alignItems: 'center',
-    gap: SPACING.xs,
-    padding: SPACING.lg,
-    borderRadius: SPACING.screen,
-    backgroundColor: OVERLAY_COLORS.background,
-  },
-  action: { alignSelf: 'stretch', minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.sm },
-});

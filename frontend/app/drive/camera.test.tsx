@@ -11,6 +11,12 @@ import { createPhotoRepository } from '@/services/database/photoRepository';
 
 jest.mock('expo-camera', () => jest.requireActual('@dev/testing/camera'));
 
+const mockAwakeTags = new Set();
+jest.mock('expo-keep-awake/src/ExpoKeepAwake', () => ({
+  activate: async (tag) => mockAwakeTags.add(tag),
+  deactivate: async (tag) => mockAwakeTags.delete(tag),
+}));
+
 afterEach(() => jest.restoreAllMocks());
 
 /** Opens Drive offline, so that a photo stays pending. */
@@ -118,6 +124,15 @@ describe('shutter', () => {
   });
 });
 
+it('keeps the screen awake only while Drive is focused', async () => {
+  await openDriveWith();
+  expect(mockAwakeTags.size).toBe(1);
+
+  await pressButton('Gallery');
+
+  expect(mockAwakeTags.size).toBe(0);
+});
+
 describe('preview', () => {
   it('unmounts under Gallery', async () => {
     await openDriveWith();
@@ -195,7 +210,7 @@ describe('permissions', () => {
     expect(phone.device.getState().systemSettingsOpenCount).toBe(1);
   });
 
-  it('shows no dialog from the shutter while a control is held', async () => {
+  it('shows no prompt from the shutter while a control is held', async () => {
     const phone = await openDriveWith({ cameraPermission: 'denied' });
     await holdControl('joystick');
 

@@ -96,6 +96,7 @@ describe('layouts', () => {
 describe('stopping', () => {
   it.each([
     ['the gesture is cancelled', (thumb) => thumb.cancel()],
+    ['the thumb lifts before the gesture is finalized', (thumb) => thumb.liftWithoutFinalizing()],
     ['the layout changes', () => pressTab('Button')],
     ['a dialog opens', () => pressButton('Speed limit: 100%')],
     ['Gallery opens', () => pressButton('Gallery')],
