@@ -2,16 +2,20 @@ import { emitAppStateEvent, setAppState } from '@dev/testing/appState';
 import { getSpeedChanges, openDrive } from '@dev/testing/driveApp';
 import { FAR_AHEAD, FAR_RIGHT, holdControl, pressShutter } from '@dev/testing/driveGestures';
 import { createPairedPhone } from '@dev/testing/pairedPhone';
-import { advanceTime, pressButton, pressControl, pressTab } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  launchApp,
+  pressButton,
+  pressControl,
+  pressTab,
+} from '@dev/testing/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import * as driveControlHook from './useDriveControl';
 import * as driveControllerHook from './useDriveController';
 
-import { DEFAULT_SETTINGS } from '@/lib/settings';
 import { encodeCommand } from '@/services/robot/protocol/codec';
-import { saveSettings } from '@/services/settingsStorage';
 
 jest.mock('expo-camera', () => jest.requireActual('@dev/testing/camera'));
 
@@ -188,14 +192,8 @@ describe('locks', () => {
 });
 
 describe('haptics', () => {
-  async function countHapticsOfThreePresses(isVibrationEnabled) {
-    const phone = await createPairedPhone();
-    await saveSettings(phone.userId, {
-      ...DEFAULT_SETTINGS,
-      controlLayout: 'button',
-      isVibrationEnabled,
-    });
-    await openDrive(phone);
+  async function countHapticsOfThreePresses(phone) {
+    await pressTab('Button');
     phone.device.setState({ hapticCount: 0 });
 
     await holdForward('forwardButton');
@@ -205,11 +203,19 @@ describe('haptics', () => {
   }
 
   it('triggers one haptic for each press', async () => {
-    expect(await countHapticsOfThreePresses(true)).toBe(3);
+    expect(await countHapticsOfThreePresses(await openDrive())).toBe(3);
   });
 
-  it('acceptance check 11: triggers no haptic with vibration off', async () => {
-    expect(await countHapticsOfThreePresses(false)).toBe(0);
+  it('acceptance check 11: triggers no haptic with vibration off in Settings', async () => {
+    const phone = await createPairedPhone();
+    await launchApp(phone);
+    await pressTab('Settings');
+    await pressControl('switch', 'Vibration');
+    await pressTab('Home');
+    await pressButton('Drive');
+    await advanceTime(1_000);
+
+    expect(await countHapticsOfThreePresses(phone)).toBe(0);
   });
 });
 
