@@ -1,6 +1,7 @@
+import { createRobotRepository } from '@/services/database/robotRepository';
+
 import { createSignedInPhone } from './testPhone';
 
-import { createRobotRepository } from '@/services/database/robotRepository';
 
 /** Stores the phone's simulated robot as paired with `userId`, and returns its record. */
 export function storePairedRobot(phone, userId) {
