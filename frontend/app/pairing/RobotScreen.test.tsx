@@ -41,6 +41,21 @@ describe('with an idle robot', () => {
     expect(screen.getByText('Give your robot a name.')).toBeOnTheScreen();
   });
 
+  it('reports a failed save and keeps the typed name', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    await phone.database.write([], (sql) =>
+      sql.execAsync(`CREATE TRIGGER fail_rename BEFORE UPDATE OF nickname ON robots
+                     BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`),
+    );
+
+    await enterText('Robot name', 'Rolo');
+    await pressButton('Save name');
+    warn.mockRestore();
+
+    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Robot name')).toHaveDisplayValue('Rolo');
+  });
+
   it('asks before discarding a typed name', async () => {
     await enterText('Robot name', 'Rolo');
     await pressButton('Back');
