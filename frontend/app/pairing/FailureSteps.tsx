@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { PairingStep } from './PairingStep';
 
@@ -16,15 +17,18 @@ export function NothingFoundStep({ onScan }: { onScan: () => void }): ReactEleme
       message="Check these, then scan again."
       footer={<Button label="Scan again" icon="refresh" onPress={onScan} />}
     >
-      <ListGroup>
-        <ListRow icon="power" label="Switch it on" description="Charge it if it won’t wake." />
-        <ListRow icon="walk" label="Move closer" description="The same room is best." />
-        <ListRow
-          icon="phone-portrait-outline"
-          label="Close Pouncer on other phones"
-          description="It talks to one phone at a time."
-        />
-      </ListGroup>
+      {/* The body has no control, so this is what a keyboard focuses to scroll it. */}
+      <View tabIndex={0}>
+        <ListGroup>
+          <ListRow icon="power" label="Switch it on" description="Charge it if it won’t wake." />
+          <ListRow icon="walk" label="Move closer" description="The same room is best." />
+          <ListRow
+            icon="phone-portrait-outline"
+            label="Close Pouncer on other phones"
+            description="It talks to one phone at a time."
+          />
+        </ListGroup>
+      </View>
     </PairingStep>
   );
 }

@@ -16,6 +16,8 @@ import { useTheme } from '@/contexts/ThemeContext';
 const MAX_SIZE = 260;
 const WINDOW_HEIGHT_FRACTION = 0.28;
 const DISC_SCALES = [1, 0.78, 0.56];
+/** Brighter discs on a dark background would match the colour of the robot's wheels. */
+const DISC_OPACITIES = { light: 0.15, dark: 0.06 };
 const PULSE_DURATION_MS = 1800;
 
 export interface RobotBeaconProps {
@@ -26,15 +28,13 @@ export interface RobotBeaconProps {
 
 /** The robot inside concentric discs: the picture of every pairing state. */
 export function RobotBeacon({ face, badge, isPulsing }: RobotBeaconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const discColors = { backgroundColor: colors.accent, opacity: DISC_OPACITIES[scheme] };
   const size = Math.min(MAX_SIZE, useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
   return (
     <View aria-hidden style={[styles.beacon, { width: size, height: size }]}>
       {DISC_SCALES.map((scale) => (
-        <View
-          key={scale}
-          style={[styles.disc, { backgroundColor: colors.accent, transform: [{ scale }] }]}
-        />
+        <View key={scale} style={[styles.disc, discColors, { transform: [{ scale }] }]} />
       ))}
       {isPulsing && <Pulse />}
       <View style={{ marginBottom: size * 0.06 }}>
@@ -70,7 +70,7 @@ function Pulse(): ReactElement {
 
 const styles = StyleSheet.create({
   beacon: { alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.sm },
-  disc: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill, opacity: 0.15 },
+  disc: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill },
   badge: {
     position: 'absolute',
     right: '4%',

@@ -63,7 +63,10 @@ export function PlayRunningScreen({
     >
       <PlayLinkNotice />
       <LiveCounters />
-      <RobotCard />
+      {/* The body has no control, so this is what a keyboard focuses to scroll it. */}
+      <View tabIndex={0}>
+        <RobotCard />
+      </View>
     </ScrollScreen>
   );
 }

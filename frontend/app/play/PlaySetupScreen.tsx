@@ -59,7 +59,7 @@ export function PlaySetupScreen({ navigation }: RootScreenProps<'PlaySetup'>): R
       <Section title="Duration">
         <DurationPicker plannedMin={plannedMin} onChange={setPlannedMin} />
       </Section>
-      {!blocker && (
+      {!blocker && !failure && (
         <Text variant="label" color="textMuted" isCentered style={styles.reassurance}>
           You can head out. {nickname} keeps playing on its own.
         </Text>
