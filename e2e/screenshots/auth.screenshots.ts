@@ -63,8 +63,8 @@ test('welcome and password reset', async ({ page, captureScreen }) => {
   await captureScreen('reset-password-wrong-code');
 });
 
-test('sign-out, expiry and deletion', async ({ page, secondPage, captureScreen }) => {
-  const email = await signUp(page);
+test('confirmations during a play', async ({ page, captureScreen }) => {
+  await signUp(page);
   await savePet(page);
   await pairRobot(page);
   await startPlay(page);
@@ -79,8 +79,13 @@ test('sign-out, expiry and deletion', async ({ page, secondPage, captureScreen }
   await getButton(page, 'Delete for good').click();
   await revealText(page, /You’re offline/);
   await captureScreen('delete-account-offline');
-  await setOnline(page, true);
+});
 
+test('expiry and deletion', async ({ page, secondPage, captureScreen }) => {
+  const email = await signUp(page);
+  await savePet(page);
+  await openTab(page, 'Settings');
+  await getButton(page, 'Delete account').click();
   await resetPassword(secondPage, email, 'another-password');
   await revealText(page, 'Sign in first');
   await captureScreen('delete-account-expired');
