@@ -66,6 +66,7 @@ test('play running', async ({ page, captureScreen }) => {
   await captureScreen('play-running-out-of-range');
 
   await getButton(page, 'Stop').click();
+  await expect(getButton(page, 'Waiting to stop…')).toBeVisible();
   await captureScreen('play-running-stop-pending');
 
   await getButton(page, 'Close and keep playing').click();
