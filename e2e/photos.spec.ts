@@ -3,15 +3,20 @@ import type { CDPSession, Page } from '@playwright/test';
 import { getButton, getText, savePet, signUp } from './support/app';
 import { openDrive, updateDevice, waitForPreview } from './support/drive';
 import { expect, test } from './support/fixtures';
-import { getPhotoTiles, listStoredPaths, loadSamplePhotos, openGallery } from './support/photos';
+import {
+  getPhotoTiles,
+  listStoredPaths,
+  loadSamplePhotos,
+  openGallery,
+  waitForUploads,
+} from './support/photos';
 import { pairRobot } from './support/robot';
 import { signIn } from './support/signIn';
 
 async function uploadSamplePhotos(page: Page, dailyCounts: number[]): Promise<void> {
   await loadSamplePhotos(page, { dailyCounts });
   await openGallery(page);
-  await expect(getPhotoTiles(page).first()).toBeVisible();
-  await expect(getPhotoTiles(page, 'Waiting to upload')).toHaveCount(0);
+  await waitForUploads(page);
 }
 
 const TOUCH_START = { x: 280, y: 300 };

@@ -1,7 +1,7 @@
 import { getButton, getText, openTab, savePet, signUp } from '../support/app';
 import { updateDevice } from '../support/drive';
 import { expect, test } from '../support/fixtures';
-import { getPhotoTiles, loadSamplePhotos, openGallery } from '../support/photos';
+import { getPhotoTiles, loadSamplePhotos, openGallery, waitForUploads } from '../support/photos';
 
 const UPLOAD_URL = '**/photos';
 
@@ -26,10 +26,9 @@ test('gallery and viewer', async ({ page, captureScreen }) => {
     await getButton(page, /^Add/).click();
     await savePet(page, name, species);
   }
-  await loadSamplePhotos(page, { dailyCounts: [3, 7, 0, 3] });
+  await loadSamplePhotos(page, { dailyCounts: [3, 6, 0, 3] });
   await openGallery(page);
-  await expect(getPhotoTiles(page, 'Uploaded').first()).toBeVisible();
-  await expect(getPhotoTiles(page, 'Waiting to upload')).toHaveCount(0);
+  await waitForUploads(page);
   await captureScreen('gallery');
 
   await getPhotoTiles(page).nth(1).click();

@@ -22,6 +22,14 @@ export function getPhotoTiles(page: Page, uploadLabel = ''): Locator {
   return getButton(page, new RegExp(`^Photo.*${uploadLabel}$`));
 }
 
+/** Waits for each mounted tile in the order of the queue, which is oldest first. */
+export async function waitForUploads(page: Page): Promise<void> {
+  await expect(getPhotoTiles(page).first()).toBeVisible();
+  for (const tile of (await getPhotoTiles(page).all()).reverse()) {
+    await expect(tile).toHaveAccessibleName(/Uploaded$/);
+  }
+}
+
 /** Returns the paths in the phone's file storage. */
 export function listStoredPaths(page: Page): Promise<string[]> {
   return page.evaluate('[...pouncerDev.adapters.files.contents.keys()]');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from './PhotoImage';
@@ -38,7 +38,14 @@ export function PhotoGridRow({ photos, viewerDate }: Props): ReactElement {
   );
 }
 
-function PhotoTile({ photo, viewerDate }: { photo: Photo; viewerDate?: LocalDate }): ReactElement {
+// Each finished upload refetches the list, and only its own tile has to render again.
+const PhotoTile = memo(function PhotoTile({
+  photo,
+  viewerDate,
+}: {
+  photo: Photo;
+  viewerDate?: LocalDate;
+}): ReactElement {
   const navigation = useNavigation();
   const description = usePhotoDescription(photo);
   const { label, icon } = UPLOAD_STATES[photo.uploadState];
@@ -56,7 +63,7 @@ function PhotoTile({ photo, viewerDate }: { photo: Photo; viewerDate?: LocalDate
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: PHOTO_GAP },
