@@ -64,6 +64,7 @@ test('gallery and viewer', async ({ page, captureScreen }) => {
   await captureScreen('photo-lost');
   await getButton(page, 'Back').click();
   await getPhotoTiles(page, 'Uploaded').first().click();
+  await expect(getText(page, /will download when you’re online/)).toBeVisible();
   await captureScreen('photo-offline');
 
   await page.route(/\/photos\/[^/]+$/, () => {});
