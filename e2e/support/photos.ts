@@ -2,12 +2,10 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton } from './app';
 
-import type { SamplePhotoOptions } from '@dev/samplePhotos';
-
 /** Restarts the app, and ends on Home. */
 export async function loadSamplePhotos(
   page: Page,
-  options: SamplePhotoOptions = {},
+  options: { dailyCounts?: number[]; uploadState?: 'pending' | 'failed' } = {},
 ): Promise<void> {
   await page.evaluate(`pouncerDev.loadSamplePhotos(${JSON.stringify(options)})`);
 }
