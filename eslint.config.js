@@ -34,6 +34,10 @@ module.exports = defineConfig([
         'error',
         { name: 'date-fns', message: "Import 'date-fns/<function>': Metro bundles whole modules." },
         { name: '@expo/vector-icons', message: "Use '@/components/ui/Icon'." },
+        {
+          name: 'zod',
+          message: "Import 'zod/v3': version 4 adds 0.5 MB of locales to the bundle.",
+        },
       ],
     },
   },

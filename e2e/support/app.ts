@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createUniqueEmail } from './mail';
 
-export const PASSWORD = 'correct-password';
+const PASSWORD = 'correct-password';
 
 /** Opens the app with the control panel hidden, so that it fills the viewport as on a phone. */
 export async function openApp(page: Page): Promise<void> {

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { countCharacters, toAsciiDigits } from './text';
+import { createTextSchema } from './textSchemas';
 
 export const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;
@@ -13,21 +14,15 @@ export const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com';
 
 const emailSchema = z
   .string()
-  .normalize('NFKC')
-  .trim()
-  .toLowerCase()
-  .min(1, 'Enter your email')
-  .regex(EMAIL_PATTERN, INVALID_EMAIL_MESSAGE);
+  .transform((email) => email.normalize('NFKC').trim().toLowerCase())
+  .pipe(z.string().min(1, 'Enter your email').regex(EMAIL_PATTERN, INVALID_EMAIL_MESSAGE));
 
-function createPasswordSchema(minLength: number, tooShortMessage: string): z.ZodString {
+function createPasswordSchema(minLength: number, tooShortMessage: string): z.ZodType<string> {
   return z
     .string()
-    .normalize('NFC')
-    .refine((password) => countCharacters(password) >= minLength, tooShortMessage)
-    .refine(
-      (password) => countCharacters(password) <= PASSWORD_MAX_LENGTH,
-      `Use ${PASSWORD_MAX_LENGTH} characters or fewer`,
-    );
+    .transform((password) => password.normalize('NFC'))
+    .pipe(createTextSchema(PASSWORD_MAX_LENGTH))
+    .refine((password) => countCharacters(password) >= minLength, tooShortMessage);
 }
 
 const newPasswordSchema = createPasswordSchema(
@@ -47,8 +42,10 @@ export const resetRequestSchema = z.object({ email: emailSchema });
 export const resetConfirmationSchema = z.object({
   code: z
     .string()
-    .overwrite((code) => toAsciiDigits(code).replace(/\D/g, ''))
-    .length(RESET_CODE_LENGTH, `Enter the ${RESET_CODE_LENGTH} digits from the email`),
+    .transform((code) => toAsciiDigits(code).replace(/\D/g, ''))
+    .pipe(
+      z.string().length(RESET_CODE_LENGTH, `Enter the ${RESET_CODE_LENGTH} digits from the email`),
+    ),
   password: newPasswordSchema,
 });
 

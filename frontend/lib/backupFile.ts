@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { INTENSITIES, INTERRUPTION_REASONS, MOODS, SPECIES } from './models';
-import { countCharacters } from './text';
+import { createTextSchema } from './textSchemas';
 
 import {
   BACKUP_MAX_SIZE_MB,
@@ -30,30 +30,31 @@ export class BackupError extends Error {
 }
 
 const id = z.string().min(1).max(64);
-const count = z.int().nonnegative();
+const count = z.number().int().nonnegative().safe();
 const timestamp = count.max(MAX_TIMESTAMP);
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().refine((text) => countCharacters(text) <= maxLength);
-}
+// zod's own pattern repeats a group, so it needs a backtracking stack as long as the photo.
+const base64 = z
+  .string()
+  .regex(/^[A-Za-z0-9+/]*={0,2}$/)
+  .refine((text) => text.length % 4 === 0);
 
 const petSchema = z.object({
   id,
-  name: createTextSchema(PET_NAME_MAX_LENGTH).min(1),
+  name: createTextSchema(PET_NAME_MAX_LENGTH).refine(Boolean),
   species: z.enum(SPECIES),
   breed: createTextSchema(PET_BREED_MAX_LENGTH).nullable(),
-  birthDate: z.iso.date().nullable(),
+  birthDate: z.string().date().nullable(),
   weightKg: z.number().min(PET_WEIGHT_MIN_KG).max(PET_WEIGHT_MAX_KG).nullable(),
-  dailyGoalMin: z.int().positive(),
+  dailyGoalMin: z.number().int().positive(),
   createdAt: timestamp,
   updatedAt: timestamp,
-  photoBase64: z.base64().nullable(),
+  photoBase64: base64.nullable(),
 });
 
 const robotSchema = z.object({
   id,
   serialNumber: z.string().min(1),
-  nickname: createTextSchema(ROBOT_NICKNAME_MAX_LENGTH).min(1),
+  nickname: createTextSchema(ROBOT_NICKNAME_MAX_LENGTH).refine(Boolean),
   firmware: z.string(),
   lastBatteryPct: count.max(100),
   lastSeenAt: timestamp,
@@ -73,11 +74,11 @@ const playSessionSchema = z.object({
   id,
   petId: id,
   robotId: id,
-  playId: z.uint32(),
+  playId: count,
   intensity: z.enum(INTENSITIES),
-  plannedMin: z.int().positive(),
+  plannedMin: z.number().int().positive(),
   startedAt: timestamp,
-  startDate: z.iso.date(),
+  startDate: z.string().date(),
   endedAt: timestamp,
   elapsedSec: count,
   activeSec: count,
@@ -96,7 +97,7 @@ const backupSchema = z.object({
 
 export type Backup = z.infer<typeof backupSchema>;
 
-const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() });
+const headerSchema = z.object({ format: z.literal(FORMAT), version: z.number().int().positive() });
 
 export function serializeBackup(backup: Backup): string {
   return JSON.stringify({ format: FORMAT, version: VERSION, ...backup });

@@ -1,8 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { toLocalDate } from './dates';
 import { SPECIES, type Pet, type Species } from './models';
-import { countCharacters, normalizeLine, parseDecimal } from './text';
+import { parseDecimal } from './text';
+import { createLineSchema } from './textSchemas';
 
 import {
   DAILY_GOAL_DEFAULT_MIN,
@@ -14,13 +15,6 @@ import {
 
 export const SPECIES_LABELS: Record<Species, string> = { dog: 'Dog', cat: 'Cat', other: 'Other' };
 
-function createLineSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(normalizeLine)
-    .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer`);
-}
-
 const WEIGHT_RANGE_MESSAGE = `Enter ${PET_WEIGHT_MIN_KG} to ${PET_WEIGHT_MAX_KG} kg`;
 
 const weightSchema = z
@@ -29,7 +23,7 @@ const weightSchema = z
   .transform((text) => (text === '' ? null : parseDecimal(text)))
   .pipe(
     z
-      .number('Enter a number, such as 4.2')
+      .number({ message: 'Enter a number, such as 4.2' })
       .min(PET_WEIGHT_MIN_KG, WEIGHT_RANGE_MESSAGE)
       .max(PET_WEIGHT_MAX_KG, WEIGHT_RANGE_MESSAGE)
       .nullable(),
@@ -42,15 +36,19 @@ const petPhotoSchema = z.discriminatedUnion('kind', [
 ]);
 
 export const petFormSchema = z.object({
-  name: createLineSchema(PET_NAME_MAX_LENGTH).min(1, 'Enter your pet’s name'),
+  name: createLineSchema(PET_NAME_MAX_LENGTH).refine(
+    (name) => name !== '',
+    'Enter your pet’s name',
+  ),
   species: z.enum(SPECIES),
   breed: createLineSchema(PET_BREED_MAX_LENGTH).transform((breed) => breed || null),
-  birthDate: z.iso
+  birthDate: z
+    .string()
     .date()
     .refine((date) => date <= toLocalDate(Date.now()), 'Birth date can’t be in the future')
     .nullable(),
   weightKg: weightSchema,
-  dailyGoalMin: z.int().positive(),
+  dailyGoalMin: z.number().int().positive(),
   photo: petPhotoSchema,
 });
 

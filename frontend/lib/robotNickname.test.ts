@@ -9,8 +9,8 @@ it('counts an emoji as one character', () => {
 });
 
 it.each([
-  ['   ', 'Give your robot a name.'],
-  ['a'.repeat(21), 'Use 20 characters or fewer.'],
+  ['   ', 'Give your robot a name'],
+  ['a'.repeat(21), 'Use 20 characters or fewer'],
 ])('refuses %j', (nickname, message) => {
   expect(robotNicknameSchema.safeParse(nickname).error.issues).toMatchObject([{ message }]);
 });

@@ -1,15 +1,9 @@
-import { z } from 'zod';
-
-import { countCharacters, normalizeLine } from './text';
+import { createLineSchema } from './textSchemas';
 
 import { ROBOT_NICKNAME_MAX_LENGTH } from '@/constants/limits';
 
 /** Normalizes and validates a typed nickname. Its messages are for the user. */
-export const robotNicknameSchema = z
-  .string()
-  .overwrite(normalizeLine)
-  .min(1, 'Give your robot a name.')
-  .refine(
-    (nickname) => countCharacters(nickname) <= ROBOT_NICKNAME_MAX_LENGTH,
-    `Use ${ROBOT_NICKNAME_MAX_LENGTH} characters or fewer.`,
-  );
+export const robotNicknameSchema = createLineSchema(ROBOT_NICKNAME_MAX_LENGTH).refine(
+  (nickname) => nickname !== '',
+  'Give your robot a name',
+);

@@ -153,7 +153,7 @@ describe('connection', () => {
     await enterText('Robot name', 'a'.repeat(21));
     await pressButton('Done');
 
-    expect(screen.getByText('Use 20 characters or fewer.')).toBeOnTheScreen();
+    expect(screen.getByText('Use 20 characters or fewer')).toBeOnTheScreen();
     expect(screen.getByLabelText('Robot name')).toHaveDisplayValue('a'.repeat(21));
   });
 

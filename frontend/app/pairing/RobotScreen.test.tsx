@@ -38,7 +38,7 @@ describe('with an idle robot', () => {
     await enterText('Robot name', '  ');
     await pressButton('Save name');
 
-    expect(screen.getByText('Give your robot a name.')).toBeOnTheScreen();
+    expect(screen.getByText('Give your robot a name')).toBeOnTheScreen();
   });
 
   it('reports a failed save and keeps the typed name', async () => {

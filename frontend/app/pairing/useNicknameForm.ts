@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, type Control } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useUserServices } from '@/contexts/ServicesContext';
 import { useRobotNickname } from '@/hooks/useRobot';
