@@ -434,7 +434,7 @@ export interface components {
             items: (components["schemas"]["Photo"] | components["schemas"]["DeletedPhoto"])[];
             /**
              * Revision
-             * @description The next `sinceRevision`. A value below the request's `sinceRevision` means that the server was restored from a backup: read again from 0.
+             * @description The next `sinceRevision`. Revisions increase by random steps. A value below the request's `sinceRevision` means that a restore from a backup lost that revision: read again from 0, and upload the photos that are missing.
              */
             revision: number;
             /** Hasmore */
@@ -655,6 +655,7 @@ export interface operations {
     listPhotos: {
         parameters: {
             query?: {
+                /** @description 0, or the `revision` of an earlier response. */
                 sinceRevision?: number;
                 limit?: number;
             };

@@ -46,14 +46,17 @@ class DeletedPhoto(ApiModel):
 
 
 class PhotoFeedQuery(ApiModel):
-    since_revision: int = Field(0, ge=0, le=MAX_REVISION)
+    since_revision: int = Field(
+        0, ge=0, le=MAX_REVISION, description="0, or the `revision` of an earlier response."
+    )
     limit: int = Field(100, ge=1, le=500)
 
 
 class PhotoFeed(ApiModel):
     items: list[Photo | DeletedPhoto] = Field(description="In ascending order of revision.")
     revision: int = Field(
-        description="The next `sinceRevision`. A value below the request's `sinceRevision` means "
-        "that the server was restored from a backup: read again from 0."
+        description="The next `sinceRevision`. Revisions increase by random steps. A value below "
+        "the request's `sinceRevision` means that a restore from a backup lost that revision: "
+        "read again from 0, and upload the photos that are missing."
     )
     has_more: bool

@@ -9,6 +9,7 @@ from uuid import UUID
 from pouncer.accounts.service import lock_account
 from pouncer.database import Database
 from pouncer.errors import ApiError, ErrorCode
+from pouncer.photos.feed import generate_next_revision
 from pouncer.photos.images import MAX_PHOTO_BYTES, process_image
 from pouncer.photos.models import PhotoRecord
 from pouncer.photos.schemas import PhotoUpload
@@ -42,7 +43,7 @@ async def store_photo(
             raise ApiError(ErrorCode.QUOTA_EXCEEDED, detail)
 
         await resources.photo_storage.commit_photo(staged_path, account_id, photo_id)
-        account.photo_revision += 1
+        account.photo_revision = generate_next_revision(account)
         account.photo_byte_count += byte_count
         session.add(
             PhotoRecord(
@@ -63,10 +64,14 @@ async def delete_photo(resources: Resources, account_id: UUID, photo_id: UUID) -
         account = await lock_account(session, account_id)
         record = await session.get(PhotoRecord, (account_id, photo_id))
         if record is None or not record.is_deleted:
-            account.photo_revision += 1
+            account.photo_revision = generate_next_revision(account)
             account.photo_byte_count -= record.byte_count if record else 0
             tombstone = PhotoRecord(
-                account_id=account_id, id=photo_id, revision=account.photo_revision, is_deleted=True
+                account_id=account_id,
+                id=photo_id,
+                revision=account.photo_revision,
+                replaced_revision=record.revision if record else None,
+                is_deleted=True,
             )
             await session.merge(tombstone)
 
