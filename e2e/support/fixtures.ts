@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
-import { findSeriousViolations, saveSettledScreenshot } from './screenshots';
+import { emulateSafeArea, findSeriousViolations, saveSettledScreenshot } from './screenshots';
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../screenshots/output');
 
@@ -36,6 +36,7 @@ export const test = base.extend<Fixtures>({
   },
 
   captureScreen: async ({ page }, provide, { project }) => {
+    await emulateSafeArea(page);
     await provide(async (name) => {
       const imagePath = path.join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`);
       await saveSettledScreenshot(page, imagePath);

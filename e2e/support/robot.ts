@@ -5,7 +5,6 @@ import { getButton, getText, getTextbox } from './app';
 import type { RobotConditions } from '@dev/robot/robotModel';
 import type { PhoneConditions } from '@dev/robot/standInBluetooth';
 
-
 export async function updateRobot(page: Page, conditions: Partial<RobotConditions>): Promise<void> {
   await page.evaluate(`pouncerDev.robot.update(${JSON.stringify(conditions)})`);
 }
