@@ -16,7 +16,7 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def connect_and_migrate() -> None:
-    database = Database(load_settings(DatabaseSettings), query_timeout=None)
+    database = Database(load_settings(DatabaseSettings), timeout_seconds=None)
     async with aclosing(database), database.engine.connect() as connection:
         await connection.run_sync(run_migrations)
 

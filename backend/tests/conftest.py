@@ -1,7 +1,6 @@
 import asyncio
 import os
 import re
-import subprocess
 import sys
 from contextlib import AsyncExitStack
 from uuid import uuid4
@@ -14,16 +13,31 @@ from alembic import command
 
 from pouncer.auth.passwords import PASSWORD_CONTEXT
 from pouncer.config import Settings
-from pouncer.main import create_app
+from pouncer.main import create_configured_app
 from pouncer.models import metadata
 from pouncer.password_reset.tasks import send_reset_code
 from tests.support import api, infrastructure
 from tests.support.mail import MailSink
-from tests.support.network import bind_loopback_socket, get_address, serve_app, wait_until
+from tests.support.network import (
+    WAIT_TIMEOUT_SECONDS,
+    bind_loopback_socket,
+    get_address,
+    serve_app,
+    wait_until,
+)
 from tests.support.oauth import FakeProvider
 
 # The minimum cost: the default would add 300 ms to every sign-up and login.
 PASSWORD_CONTEXT.update(bcrypt_sha256__rounds=4)
+
+# Starting a process is bound by CPU, unlike the other waits.
+STARTUP_TIMEOUT_SECONDS = 180
+
+
+async def kill_process(process):
+    if process.returncode is None:
+        process.kill()
+    await process.wait()
 
 
 @pytest.fixture(scope="session")
@@ -87,6 +101,9 @@ def environment(
         "PHOTO_DIRECTORY": str(photo_directory),
         "SMTP_URL": mail_sink.url,
         "MAIL_FROM": "Pouncer <no-reply@example.com>",
+        # With the default timeouts, a stall of a busy test machine would count as an outage.
+        "DATABASE_TIMEOUT_SECONDS": str(WAIT_TIMEOUT_SECONDS),
+        "REDIS_TIMEOUT_SECONDS": str(WAIT_TIMEOUT_SECONDS),
     }
     for name, value in variables.items():
         monkeypatch.setenv(name, value)
@@ -104,7 +121,7 @@ def start_app(environment, exit_stack):
     """Start one server instance; keyword arguments override its settings."""
 
     async def start(**overrides):
-        app = create_app(Settings(**overrides))
+        app = create_configured_app(Settings(**overrides))
         await exit_stack.enter_async_context(app.router.lifespan_context(app))
         return app
 
@@ -204,16 +221,20 @@ def request_reset_code(client, resources, database, mail_sink):
 
 @pytest.fixture
 def start_process(environment, tmp_path, exit_stack):
-    """Run `python -m` with the test's settings, and return the path of its output."""
+    """Run `python -m` with the test's settings, and return its log path once it is ready."""
 
-    def start(*arguments):
-        log_path = tmp_path / f"{arguments[0]}.log"
+    async def start(command_line, ready_text):
+        log_path = tmp_path / f"{uuid4().hex}.log"
         with log_path.open("w") as log_file:
-            process = subprocess.Popen(
-                [sys.executable, "-m", *arguments], stdout=log_file, stderr=log_file
+            process = await asyncio.create_subprocess_exec(
+                sys.executable, "-m", *command_line.split(), stdout=log_file, stderr=log_file
             )
-        exit_stack.enter_context(process)
-        exit_stack.callback(process.kill)
+        exit_stack.push_async_callback(kill_process, process)
+        await wait_until(
+            lambda: ready_text in log_path.read_text() or process.returncode is not None,
+            STARTUP_TIMEOUT_SECONDS,
+        )
+        assert process.returncode is None, log_path.read_text()
         return log_path
 
     return start
@@ -221,8 +242,8 @@ def start_process(environment, tmp_path, exit_stack):
 
 @pytest.fixture
 def start_worker(start_process):
-    arguments = "celery --app pouncer.worker worker --pool solo --without-mingle --loglevel INFO"
-    return lambda: start_process(*arguments.split())
+    options = "--pool solo --without-mingle --without-gossip --loglevel INFO"
+    return lambda: start_process(f"celery --app pouncer.worker worker {options}", " ready.")
 
 
 @pytest.fixture
@@ -230,9 +251,8 @@ def start_uvicorn(start_process):
     """Run the production entry point, and return its URL and the path of its log."""
 
     async def start():
-        arguments = "uvicorn --factory pouncer.main:create_app --host 127.0.0.1 --port 0"
-        log_path = start_process(*arguments.split())
-        match = await wait_until(lambda: re.search(r"http://[\d.:]+", log_path.read_text()))
-        return match.group(), log_path
+        command_line = "uvicorn --factory pouncer.main:create_app --host 127.0.0.1 --port 0"
+        log_path = await start_process(command_line, "Uvicorn running on")
+        return re.search(r"http://[\d.:]+", log_path.read_text()).group(), log_path
 
     return start

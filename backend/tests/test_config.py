@@ -25,6 +25,7 @@ def test_missing_setting_stops_startup_with_its_name(name, monkeypatch):
         ("SMTP_URL", "http://user:secret@example.com"),
         ("LOGIN_RATE_LIMIT", "0/hour"),
         ("SIGNUP_RATE_LIMIT", "often"),
+        ("SIGNUP_RATE_LIMIT", "10/minute;60/hour"),
         ("CORS_ORIGINS", "http://localhost:8081"),
         ("OAUTH_PROVIDERS__EXAMPLE__DISCOVERY_URL", "http://id.example.com"),
     ],

@@ -3,6 +3,7 @@
 import json
 
 import pytest
+from redis.asyncio import Redis
 from websockets.asyncio.client import connect
 
 from pouncer.events import router
@@ -72,6 +73,17 @@ async def test_other_accounts_events_are_not_sent(
     websocket, client, headers, other_account_headers
 ):
     await client.delete("/account", headers=other_account_headers)
+    await upload_photo(client, headers)
+
+    assert await receive_event(websocket) == "photosChanged"
+
+
+async def test_events_continue_after_an_unknown_channel_message(
+    websocket, client, headers, resources
+):
+    async with Redis.from_url(str(resources.settings.redis_url)) as redis:
+        await redis.publish(f"{resources.settings.redis_key_prefix}:events", '{"type": "newer"}')
+
     await upload_photo(client, headers)
 
     assert await receive_event(websocket) == "photosChanged"

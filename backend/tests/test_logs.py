@@ -33,7 +33,7 @@ async def test_server_log_has_no_password_token_or_code(start_uvicorn, provider,
 
 
 async def test_worker_log_has_no_reset_code(client, signup_response, start_worker, mail_sink):
-    log_path = start_worker()
+    log_path = await start_worker()
 
     await request_reset(client)
 

@@ -31,12 +31,16 @@ for_each_outage = pytest.mark.parametrize(
 
 
 @pytest.fixture
-async def redis_proxy(exit_stack):
+async def redis_proxy(exit_stack, environment, monkeypatch):
+    """Servers that start after this fixture use the default Redis timeout."""
+    monkeypatch.delenv("REDIS_TIMEOUT_SECONDS")
     return await exit_stack.enter_async_context(TcpProxy(infrastructure.REDIS_URL, 6379))
 
 
 @pytest.fixture
-async def postgres_proxy(exit_stack, database_url):
+async def postgres_proxy(exit_stack, database_url, environment, monkeypatch):
+    """Servers that start after this fixture use the default database timeout."""
+    monkeypatch.delenv("DATABASE_TIMEOUT_SECONDS")
     return await exit_stack.enter_async_context(TcpProxy(database_url, 5432))
 
 
@@ -106,7 +110,7 @@ async def test_purge_job_written_during_a_redis_outage_completes_after_it(
     assert response.status_code == 204
     assert list_files(photo_directory)
 
-    start_worker()
+    await start_worker()
     await resources.task_queue.enqueue(TaskName.RUN_PURGE_JOBS)  # As beat does every minute.
 
     assert await wait_until(lambda: not any((photo_directory / "accounts").glob("*")))
@@ -168,3 +172,15 @@ async def test_server_recovers_after_a_postgres_outage(start_client, postgres_pr
     postgres_proxy.restore_service()
 
     assert (await client.get("/health")).status_code == 200
+
+
+async def test_login_during_a_postgres_outage_does_not_count_toward_the_limit(
+    start_client, postgres_proxy, signup_response
+):
+    client = await start_client(database_url=postgres_proxy.url, login_rate_limit="1/hour")
+    postgres_proxy.refuse_connections()
+    await log_in(client)
+
+    postgres_proxy.restore_service()
+
+    assert (await log_in(client)).status_code == 200

@@ -1,9 +1,11 @@
 """Downloading and deleting photos."""
 
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
 
+from pouncer.photos import service
 from tests.support.api import JPEG, encode_image, get_error, list_files, read_feed, upload_photo
 
 for_photo_and_thumbnail = pytest.mark.parametrize("suffix", ["", "/thumbnail"])
@@ -68,6 +70,16 @@ async def test_delete_removes_the_files(client, headers, photo_id, photo_directo
 
     assert response.status_code == 204
     assert list_files(photo_directory) == []
+
+
+async def test_failed_file_removal_writes_no_tombstone(client, headers, photo_id, monkeypatch):
+    monkeypatch.setattr(service, "delete_photo_files", AsyncMock(side_effect=PermissionError))
+    expected_feed = await read_feed(client, headers)
+
+    response = await client.delete(f"/photos/{photo_id}", headers=headers)
+
+    assert get_error(response) == (503, "service_unavailable")
+    assert await read_feed(client, headers) == expected_feed
 
 
 async def test_tombstone_keeps_no_photo_metadata(client, headers, database):

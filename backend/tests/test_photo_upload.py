@@ -2,6 +2,7 @@ import asyncio
 import errno
 import os
 from io import BytesIO
+from tempfile import SpooledTemporaryFile
 from uuid import uuid4
 
 import pytest
@@ -16,6 +17,10 @@ from tests.support.api import (
     read_feed,
     upload_photo,
 )
+
+
+def raise_disk_full(*_):
+    raise OSError(errno.ENOSPC, "No space left on device")
 
 
 async def test_upload_returns_the_id_and_the_public_url(client, headers):
@@ -180,9 +185,6 @@ async def test_upload_without_a_valid_token_is_refused_before_its_body_is_read(
 async def test_failed_disk_write_leaves_no_row_and_no_file(
     client, headers, database, photo_directory, monkeypatch, function_name
 ):
-    def raise_disk_full(*_):
-        raise OSError(errno.ENOSPC, "No space left on device")
-
     monkeypatch.setattr(os, function_name, raise_disk_full)
 
     response = await upload_photo(client, headers)
@@ -190,6 +192,22 @@ async def test_failed_disk_write_leaves_no_row_and_no_file(
     assert get_error(response) == (503, "service_unavailable")
     assert await database.fetchval("SELECT count(*) FROM photo") == 0
     assert list_files(photo_directory) == []
+
+
+async def test_upload_returns_503_when_the_temporary_directory_is_full(
+    client, headers, monkeypatch
+):
+    monkeypatch.setattr(SpooledTemporaryFile, "rollover", raise_disk_full)
+
+    response = await upload_photo(client, headers, JPEG.ljust(4 * 1024**2, b"\0"))
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+async def test_upload_treats_an_empty_pet_id_as_no_pet(client, headers):
+    await upload_photo(client, headers, petId="")
+
+    assert (await read_feed(client, headers))["items"][0]["petId"] is None
 
 
 async def test_upload_returns_415_for_an_extreme_aspect_ratio(client, headers):

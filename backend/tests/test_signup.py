@@ -24,7 +24,7 @@ async def test_signup_does_not_store_the_password(signup_response, database):
     assert PASSWORD not in await database.fetchval("SELECT account::text FROM account")
 
 
-@pytest.mark.parametrize("email", [" Owner@Example.COM\n", "ｏｗｎｅｒ＠example.com"])
+@pytest.mark.parametrize("email", [" Owner@Example.COM\n", "ｏｗｎｅｒ＠example。com"])
 async def test_signup_normalizes_the_email(client, email):
     response = await sign_up(client, email)
 

@@ -32,7 +32,7 @@ async def count_expiring_rows(database):
 
 
 async def test_worker_mails_a_working_reset_code(client, signup_response, start_worker, mail_sink):
-    start_worker()
+    await start_worker()
 
     await request_reset(client)
 
@@ -42,7 +42,7 @@ async def test_worker_mails_a_working_reset_code(client, signup_response, start_
 async def test_worker_purges_a_deleted_account(
     client, headers, photo_id, start_worker, database, photo_directory
 ):
-    start_worker()
+    await start_worker()
 
     await client.delete("/account", headers=headers)
 

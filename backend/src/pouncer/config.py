@@ -13,6 +13,7 @@ from pydantic import (
     Field,
     HttpUrl,
     NameEmail,
+    PositiveFloat,
     PositiveInt,
     RedisDsn,
     SecretStr,
@@ -41,7 +42,10 @@ def require_https(url: HttpUrl) -> HttpUrl:
 
 
 def validate_rate_limit(rate_limit: str) -> str:
-    if limits.parse(rate_limit).amount < 1:
+    first_limit, *other_limits = limits.parse_many(rate_limit)
+    if other_limits:
+        raise ValueError(f"must be a single limit, got {1 + len(other_limits)}")
+    if first_limit.amount < 1:
         raise ValueError("must allow at least 1 request")
     return rate_limit
 
@@ -100,6 +104,10 @@ class Settings(DatabaseSettings):
     photo_directory: Path
     smtp_url: SmtpUrl = Field(repr=False)
     mail_from: NameEmail
+
+    # The app abandons a request after 10 s, so an outage must be detected well before that.
+    database_timeout_seconds: PositiveFloat = 4
+    redis_timeout_seconds: PositiveFloat = 1
 
     cors_origins: list[str] = []
     oauth_providers: dict[ProviderId, OAuthProviderSettings] = {}

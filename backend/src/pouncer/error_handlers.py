@@ -32,7 +32,10 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
     return ApiError(ErrorCode.INVALID_REQUEST, detail).to_response()
 
 
-async def handle_http_exception(_request: Request, error: HTTPException) -> Response:
+async def handle_http_exception(request: Request, error: HTTPException) -> Response:
+    # FastAPI reports a failure to spool an upload to TMPDIR as a malformed body.
+    if isinstance(error.__cause__, OSError):
+        return await handle_outage(request, error.__cause__)
     code = CODE_BY_FRAMEWORK_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
     response = ApiError(code, error.detail).to_response()
     response.headers.update(error.headers or {})

@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -50,9 +51,7 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings | None = None) -> FastAPI:
-    settings = settings or load_settings(Settings)
-    configure_logging()
+def create_configured_app(settings: Settings) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     add_error_handlers(app)
@@ -66,4 +65,14 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         allow_headers=["Authorization"],
         expose_headers=["Retry-After"],
     )
+    return app
+
+
+def create_app() -> FastAPI:
+    """The uvicorn entry point. It also sets up the process's logging and garbage collector."""
+    configure_logging()
+    app = create_configured_app(load_settings(Settings))
+    # Without this, each full collection scans every imported module and stalls all requests
+    # for about 100 ms.
+    gc.freeze()
     return app

@@ -17,8 +17,6 @@ from pouncer.rate_limits import RateLimiter
 from pouncer.social.providers import OAuthProvider
 from pouncer.task_queue import TaskQueue
 
-REDIS_TIMEOUT_SECONDS = 1
-
 
 @dataclass(frozen=True)
 class Resources:
@@ -38,15 +36,15 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
     # A non-blocking pool raises when it is exhausted, which would let a burst skip rate limits.
     redis_pool = BlockingConnectionPool.from_url(
         str(settings.redis_url),
-        timeout=REDIS_TIMEOUT_SECONDS,
-        socket_timeout=REDIS_TIMEOUT_SECONDS,
-        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        timeout=settings.redis_timeout_seconds,
+        socket_timeout=settings.redis_timeout_seconds,
+        socket_connect_timeout=settings.redis_timeout_seconds,
         socket_keepalive=True,
     )
     async with (
-        aclosing(Database(settings)) as database,
+        aclosing(Database(settings, settings.database_timeout_seconds)) as database,
         Redis.from_pool(redis_pool) as redis,
-        aclosing(EventHub(redis, f"{settings.redis_key_prefix}:events")) as event_hub,
+        aclosing(EventHub(settings, redis)) as event_hub,
     ):
         with closing(TaskQueue(settings)) as task_queue:
             yield Resources(

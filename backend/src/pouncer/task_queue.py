@@ -32,8 +32,9 @@ class TaskQueue:
     """Publishes tasks from the API, and fails quickly when Redis does not respond."""
 
     def __init__(self, settings: Settings) -> None:
+        timeout = settings.redis_timeout_seconds
         self._celery = create_celery(
-            settings, socket_timeout=1, socket_connect_timeout=1, max_retries=0
+            settings, socket_timeout=timeout, socket_connect_timeout=timeout, max_retries=0
         )
 
     async def enqueue(self, name: TaskName, *row_ids: UUID) -> bool:

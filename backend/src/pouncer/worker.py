@@ -15,6 +15,9 @@ from pouncer.database import OUTAGE_EXCEPTIONS, Database
 from pouncer.password_reset import tasks as password_reset_tasks
 from pouncer.task_queue import TaskName, create_celery
 
+# No phone waits for a task, and the hourly cleanup scans whole tables.
+DATABASE_TIMEOUT_SECONDS = 60
+
 settings = load_settings(Settings)
 app = create_celery(settings)
 app.conf.beat_schedule = {
@@ -33,7 +36,7 @@ def run_task(task: Callable[..., Awaitable[None]], *row_ids: UUID) -> None:
     """Run an async task with its own pool, since a connection belongs to one event loop."""
 
     async def run_with_database() -> None:
-        async with aclosing(Database(settings)) as database:
+        async with aclosing(Database(settings, DATABASE_TIMEOUT_SECONDS)) as database:
             await task(settings, database, *row_ids)
 
     asyncio.run(run_with_database())

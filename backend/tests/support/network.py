@@ -11,9 +11,9 @@ import uvicorn
 WAIT_TIMEOUT_SECONDS = 30
 
 
-async def wait_until(get_result):
+async def wait_until(get_result, timeout_seconds=WAIT_TIMEOUT_SECONDS):
     """Return the first truthy result of `get_result`, which may be async."""
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+    async with asyncio.timeout(timeout_seconds):
         while True:
             result = get_result()
             if result := await result if inspect.isawaitable(result) else result:

@@ -7,7 +7,7 @@ from passlib.context import CryptContext
 # Unlike plain bcrypt, bcrypt_sha256 accepts NUL and does not truncate at 72 bytes.
 PASSWORD_CONTEXT = CryptContext(schemes=["bcrypt_sha256"])
 
-# A hash occupies a core for about 300 ms. Half of the cores stay free for other requests.
+# A hash occupies a core for about 300 ms. Each process hashes on at most half of the cores.
 HASH_EXECUTOR = ThreadPoolExecutor(max(1, (os.cpu_count() or 1) // 2), "password-hash")
 
 

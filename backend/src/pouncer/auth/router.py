@@ -18,8 +18,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 async def sign_up(
     body: SignupRequest, client_ip: ClientIpDep, resources: ResourcesDep
 ) -> AuthResponse:
-    await resources.rate_limiter.consume(resources.settings.signup_rate_limit, "signup", client_ip)
-    return await service.sign_up(resources, body)
+    return await service.sign_up(resources, body, client_ip)
 
 
 @router.post(
@@ -27,18 +26,9 @@ async def sign_up(
     responses=describe_errors(*BODY_ERRORS, ErrorCode.INVALID_CREDENTIALS, ErrorCode.RATE_LIMITED),
 )
 async def log_in(
-    body: LoginRequest,
-    client_ip: ClientIpDep,
-    resources: ResourcesDep,
-    background_tasks: BackgroundTasks,
+    body: LoginRequest, client_ip: ClientIpDep, resources: ResourcesDep
 ) -> AuthResponse:
-    # An attempt counts as failed until it succeeds, so parallel guesses cannot exceed the limit.
-    rate_limit = resources.settings.login_rate_limit
-    key_parts = ("login", client_ip, body.email)
-    await resources.rate_limiter.consume(rate_limit, *key_parts)
-    response = await service.log_in(resources, body)
-    background_tasks.add_task(resources.rate_limiter.reset, rate_limit, *key_parts)
-    return response
+    return await service.log_in(resources, body, client_ip)
 
 
 @router.post("/refresh", responses=describe_errors(*TOKEN_ERRORS))

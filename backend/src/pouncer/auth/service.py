@@ -13,7 +13,8 @@ class InvalidCredentialsError(ApiError):
         super().__init__(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
 
 
-async def sign_up(resources: Resources, request: SignupRequest) -> AuthResponse:
+async def sign_up(resources: Resources, request: SignupRequest, client_ip: str) -> AuthResponse:
+    await resources.rate_limiter.consume(resources.settings.signup_rate_limit, "signup", client_ip)
     account = Account(
         email=request.email,
         display_name=choose_display_name(request.display_name, request.email),
@@ -25,12 +26,19 @@ async def sign_up(resources: Resources, request: SignupRequest) -> AuthResponse:
         return issue_token(session, resources.settings, account)
 
 
-async def log_in(resources: Resources, request: LoginRequest) -> AuthResponse:
+async def log_in(resources: Resources, request: LoginRequest, client_ip: str) -> AuthResponse:
     async with resources.database.open_read_session() as session:
         account = await find_account_by_email(session, request.email)
+
+    # Counted after the lookup, so that retries during a database outage do not lock the user out,
+    # and before the verification, so that parallel guesses cannot exceed the limit.
+    rate_limit = resources.settings.login_rate_limit
+    key_parts = ("login", client_ip, request.email)
+    await resources.rate_limiter.consume(rate_limit, *key_parts)
     password_hash = account.password_hash if account else None
     if not await verify_password(request.password, password_hash) or account is None:
         raise InvalidCredentialsError
+    await resources.rate_limiter.reset(rate_limit, *key_parts)
 
     async with resources.database.begin_transaction() as session:
         # A password reset or an account deletion may have committed during the verification.

@@ -8,16 +8,16 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 from anyio import CancelScope
-from pydantic import BaseModel
+from pydantic import BaseModel, ValidationError
 from redis import RedisError
 from redis.asyncio import Redis
 
+from pouncer.config import Settings
 from pouncer.events.schemas import EventType
 
 logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
-SUBSCRIBE_TIMEOUT_SECONDS = 2
 
 
 class ChannelMessage(BaseModel):
@@ -35,9 +35,10 @@ class Subscription:
 
 
 class EventHub:
-    def __init__(self, redis: Redis, channel: str) -> None:
+    def __init__(self, settings: Settings, redis: Redis) -> None:
         self._redis = redis
-        self._channel = channel
+        self._channel = f"{settings.redis_key_prefix}:events"
+        self._subscribe_timeout = RECONNECT_DELAY_SECONDS + settings.redis_timeout_seconds
         self._subscriptions: dict[UUID, set[Subscription]] = {}
         self._is_listening = asyncio.Event()
         # A scope keeps cancelling; redis-py can swallow a single Task.cancel() while it connects.
@@ -64,7 +65,7 @@ class EventHub:
         self, account_id: UUID, auth_session_id: UUID
     ) -> AsyncIterator[Subscription]:
         """Raise `TimeoutError` if this process is not connected to the Redis channel."""
-        async with asyncio.timeout(SUBSCRIBE_TIMEOUT_SECONDS):
+        async with asyncio.timeout(self._subscribe_timeout):
             await self._is_listening.wait()
         subscription = Subscription(auth_session_id)
         account_subscriptions = self._subscriptions.setdefault(account_id, set())
@@ -96,9 +97,15 @@ class EventHub:
                 if message["type"] == "subscribe":
                     self._is_listening.set()
                 elif message["type"] == "message":
-                    self._dispatch(ChannelMessage.model_validate_json(message["data"]))
+                    self._dispatch(message["data"])
 
-    def _dispatch(self, message: ChannelMessage) -> None:
+    def _dispatch(self, payload: bytes) -> None:
+        try:
+            message = ChannelMessage.model_validate_json(payload)
+        except ValidationError as error:
+            # A process of another release may publish an event type that this one lacks.
+            logger.warning("Invalid channel message ignored: %r", error)
+            return
         recipient_ids = message.auth_session_ids
         for subscription in self._subscriptions.get(message.account_id, ()):
             if recipient_ids is None or subscription.auth_session_id in recipient_ids:

@@ -74,9 +74,8 @@ async def delete_photo(resources: Resources, account_id: UUID, photo_id: UUID) -
                 is_deleted=True,
             )
             await session.merge(tombstone)
-
-    # Also runs on a repeated request, which completes a deletion that failed at this step.
-    await delete_photo_files(resources.photo_storage.get_photo_path(account_id, photo_id))
+        # Before the commit: a phone stops retrying once the feed shows the tombstone.
+        await delete_photo_files(resources.photo_storage.get_photo_path(account_id, photo_id))
 
 
 async def get_photo_record(database: Database, account_id: UUID, photo_id: UUID) -> PhotoRecord:
