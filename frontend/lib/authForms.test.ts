@@ -10,6 +10,12 @@ describe('email', () => {
     expect(signInSchema.parse({ ...VALID, email }).email).toBe('sam@example.com');
   });
 
+  it('drops the invisible marks of a pasted address', () => {
+    const email = '\u202Asam@example.com\u200B\u202C';
+
+    expect(signInSchema.parse({ ...VALID, email }).email).toBe('sam@example.com');
+  });
+
   it('accepts any script', () => {
     expect(getFirstMessage(signUpSchema, { email: 'もち@例え.jp' })).toBeUndefined();
   });

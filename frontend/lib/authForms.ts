@@ -9,12 +9,14 @@ export const RESET_CODE_LENGTH = 8;
 
 /** Accepts any script. The server makes the exact check. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+[.。][^\s@]+$/;
+/** Zero-width spaces and direction marks, which come with an address copied from a contact. */
+const INVISIBLE_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 
 export const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com';
 
 const emailSchema = z
   .string()
-  .transform((email) => email.normalize('NFKC').trim().toLowerCase())
+  .transform((email) => email.normalize('NFKC').replace(INVISIBLE_MARKS, '').trim().toLowerCase())
   .pipe(z.string().min(1, 'Enter your email').regex(EMAIL_PATTERN, INVALID_EMAIL_MESSAGE));
 
 function createPasswordSchema(minLength: number, tooShortMessage: string): z.ZodType<string> {

@@ -5,7 +5,7 @@ import { AuthError, type AuthErrorCode } from '@/services/auth/authError';
 
 export type ErrorMessages = Partial<Record<ApiErrorCode | AuthErrorCode, string>>;
 
-const FALLBACK_MESSAGE = 'Something went wrong on this phone. Try again.';
+const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 
 const MESSAGES: ErrorMessages = {
   unreachable: 'Sign-in service unreachable. Check your connection and try again.',
