@@ -189,3 +189,26 @@ it('reports a deletion to a phone whose token is already rejected', async () => 
 
   expect((await startServices(phone)).getStatus()).toBe('accountDeleted');
 });
+
+describe('a server that briefly reported the account as deleted', () => {
+  beforeEach(async () => {
+    const standInFetch = phone.api.fetch;
+    failRoute(phone, 'POST /auth/refresh', 401, 'account_deleted');
+    await services.auth.refreshToken();
+    phone.api.fetch = standInFetch;
+  });
+
+  it('signs the phone in again on the next refresh', async () => {
+    await services.auth.refreshToken();
+
+    expect(services.getStatus()).toBe('signedIn');
+  });
+
+  it('asks for a sign-in when the account is back without its token', async () => {
+    failRoute(phone, 'POST /auth/refresh', 401, 'invalid_token');
+
+    await services.auth.refreshToken();
+
+    expect(services.getStatus()).toBe('tokenRejected');
+  });
+});

@@ -1,4 +1,4 @@
-import type { SocialProvider } from '@/lib/auth';
+import { getUser, type SocialProvider } from '@/lib/auth';
 import { applySignOut, completeErasure, scheduleErasure } from '@/lib/authTransitions';
 import type { Adapters } from '@/services/adapters/types';
 import { createApiClient } from '@/services/api/client';
@@ -35,8 +35,7 @@ export async function createAuthServices(
   const store = createAuthStore(initialRecord.state);
   let lastUserId = '';
   const storage = createAuthStorage(adapters.secureStorage, initialRecord, (state) => {
-    const previousState = store.getState();
-    if (previousState.status !== 'signedOut') lastUserId = previousState.user.id;
+    lastUserId = getUser(store.getState())?.id ?? lastUserId;
     store.setState(state, true);
   });
   const { revokeTokens, ...tokens } = createTokenService(adapters, storage);

@@ -17,8 +17,11 @@ export type AuthState =
   | { status: 'signedIn'; user: User; authToken: string; isDeletionRequested?: boolean }
   /** Local use continues and requests wait. The server still reports a deletion for this token. */
   | { status: 'tokenRejected'; user: User; authToken: string }
-  /** The account was deleted from another phone. Local use continues. */
-  | { status: 'accountDeleted'; user: User };
+  /**
+   * The account was deleted from another phone. Local use continues. The token is still refreshed,
+   * because a server that runs on the wrong database gives the same answer until it is repaired.
+   */
+  | { status: 'accountDeleted'; user: User; authToken: string };
 
 /** A token that is no longer in use and that the server has yet to revoke. */
 export interface PendingRevocation {

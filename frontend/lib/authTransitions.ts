@@ -35,8 +35,8 @@ export function removeRevocation(record: AuthRecord, authToken: string): AuthRec
 
 export function applyTokenRejection(record: AuthRecord, authToken: string): AuthRecord {
   const { state } = record;
-  if (state.status !== 'signedIn' || state.authToken !== authToken) return record;
-  return { ...record, state: { status: 'tokenRejected', user: state.user, authToken } };
+  if (state.status === 'signedOut' || state.authToken !== authToken) return record;
+  return applyRefusal(record, 'tokenRejected');
 }
 
 export function applyDeletionRequest(record: AuthRecord, userId: string): AuthRecord {
@@ -48,8 +48,13 @@ export function applyDeletionRequest(record: AuthRecord, userId: string): AuthRe
 /** Handles the server's `account_deleted`. Erases local data only if this phone asked for it. */
 export function applyAccountDeletion(record: AuthRecord, userId: string): AuthRecord {
   if (hasDeletionRequest(record, userId)) return scheduleErasure(record, userId);
-  const user = getUser(record.state);
-  return user?.id === userId ? { ...record, state: { status: 'accountDeleted', user } } : record;
+  return getUser(record.state)?.id === userId ? applyRefusal(record, 'accountDeleted') : record;
+}
+
+function applyRefusal(record: AuthRecord, status: 'tokenRejected' | 'accountDeleted'): AuthRecord {
+  const { state } = record;
+  if (state.status === 'signedOut' || state.status === status) return record;
+  return { ...record, state: { status, user: state.user, authToken: state.authToken } };
 }
 
 /** Drops the user's tokens, and marks their local data for erasure. */

@@ -65,7 +65,7 @@ export function createTokenService(
 
   async function refreshToken(): Promise<void> {
     const { state } = storage.getRecord();
-    if (state.status !== 'signedIn' && state.status !== 'tokenRejected') return;
+    if (state.status === 'signedOut') return;
     const client = createClient(state.user.id, () => state.authToken);
     try {
       const { user, token } = await sendRequest((signal) =>
