@@ -87,10 +87,31 @@ it('returns the bytes of a download', async () => {
   expect([...(await api.downloadPhoto('photo-id', 'original'))]).toEqual([...JPEG_BYTES]);
 });
 
+it('rejects a download that is shorter than its Content-Length', async () => {
+  ExpoFetchModule.NativeResponse.prototype._rawHeaders = [
+    ['Content-Length', String(JPEG_BYTES.length + 1)],
+  ];
+
+  const download = api.downloadPhoto('photo-id', 'original');
+
+  await expect(download).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+it('rejects a download whose body arrives after an abort', async () => {
+  ExpoFetchModule.NativeResponse.prototype.arrayBuffer = async () => {
+    disposal.abort();
+    return JPEG_BYTES.slice(0, 2).buffer;
+  };
+
+  const download = api.downloadPhoto('photo-id', 'original');
+
+  await expect(download).rejects.toMatchObject({ code: 'unreachable' });
+});
+
 it('cancels the native request on disposal', async () => {
   nativeRequest.start.mockImplementation(async () => disposal.abort());
 
-  await uploadPhoto();
+  await Promise.allSettled([uploadPhoto()]);
 
   expect(nativeRequest.cancel).toHaveBeenCalled();
 });

@@ -2,7 +2,7 @@ import { PHOTO_TRANSFER_TIMEOUT_MS, THUMBNAIL_TIMEOUT_MS } from '@/constants/pho
 import type { Photo } from '@/lib/models';
 import type { PhotoVariant } from '@/lib/photos';
 import { sendRequest, type ApiClient, type ApiSchemas } from '@/services/api/client';
-import { subscribeToAbort } from '@/services/robot/waiting';
+import { rejectOnAbort, subscribeToAbort } from '@/services/robot/waiting';
 
 /** Each method rejects with an `ApiError`. */
 export interface PhotoApi {
@@ -27,7 +27,8 @@ export function createPhotoApi(client: ApiClient, disposalSignal: AbortSignal): 
       const subscriptions = [timeoutSignal, disposalSignal].map((signal) =>
         subscribeToAbort(signal, () => controller.abort()),
       );
-      return request(controller.signal).finally(() =>
+      // Android resolves an aborted read of the body with the bytes received so far.
+      return rejectOnAbort(request(controller.signal), controller.signal).finally(() =>
         subscriptions.forEach((unsubscribe) => unsubscribe()),
       );
     }, timeoutMs);
@@ -43,10 +44,15 @@ export function createPhotoApi(client: ApiClient, disposalSignal: AbortSignal): 
     },
     async downloadPhoto(id, variant) {
       const { path, timeoutMs } = DOWNLOADS[variant];
-      const buffer = await send(
-        (signal) => client.GET(path, { params: { path: { id } }, parseAs: 'arrayBuffer', signal }),
-        timeoutMs,
-      );
+      const buffer = await send(async (signal) => {
+        const result = await client.GET(path, {
+          params: { path: { id } },
+          parseAs: 'arrayBuffer',
+          signal,
+        });
+        if (result.data) assertCompleteBody(result.data, result.response);
+        return result;
+      }, timeoutMs);
       return new Uint8Array(buffer);
     },
     async deletePhoto(id) {
@@ -55,6 +61,14 @@ export function createPhotoApi(client: ApiClient, disposalSignal: AbortSignal): 
     readFeed: (sinceRevision) =>
       send((signal) => client.GET('/photos', { params: { query: { sinceRevision } }, signal })),
   };
+}
+
+/** On Android, expo/fetch resolves with a partial body when the connection drops. */
+function assertCompleteBody({ byteLength }: ArrayBuffer, { headers }: Response): void {
+  const contentLength = Number(headers.get('Content-Length'));
+  if (byteLength < contentLength) {
+    throw new RangeError(`body must have ${contentLength} bytes, got ${byteLength}`);
+  }
 }
 
 function toFormData(fields: ApiSchemas['PhotoUpload']): FormData {
