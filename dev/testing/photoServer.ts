@@ -13,21 +13,28 @@ export function createPhotoServer({ feedPageSize = 100 } = {}) {
   const app = new Hono();
   const requests = [];
   let records = new Map();
+  let knownRevisions = [0];
+  // Like the real server, a restored one never reissues a revision that it lost.
+  let lastIssuedRevision = 0;
   const api = { fetch: app.fetch };
 
-  const getRevision = () => Math.max(0, ...[...records.values()].map(({ revision }) => revision));
   const getRemoteUrl = (id) => `http://127.0.0.1/photos/${id}`;
+
+  function issueRevision() {
+    knownRevisions.push(++lastIssuedRevision);
+    return lastIssuedRevision;
+  }
 
   function addPhoto({ id = crypto.randomUUID(), content = 'remote', ...fields } = {}) {
     const defaults = { petId: null, takenAt: new Date().toISOString(), deleted: false };
-    const revision = getRevision() + 1;
+    const revision = issueRevision();
     records.set(id, { ...defaults, ...fields, id, content, revision, remoteUrl: getRemoteUrl(id) });
     return id;
   }
 
   function deletePhoto(id) {
     if (!records.get(id)?.deleted)
-      records.set(id, { id, deleted: true, revision: getRevision() + 1 });
+      records.set(id, { id, deleted: true, revision: issueRevision() });
   }
 
   /** A `mockRoute` that replaces the previous one, and lasts until the returned function is called. */
@@ -44,15 +51,19 @@ export function createPhotoServer({ feedPageSize = 100 } = {}) {
     return response.ok ? next() : response;
   });
   app.get('/photos', (context) => {
+    const sinceRevision = Number(context.req.query('sinceRevision'));
+    if (!knownRevisions.includes(sinceRevision)) {
+      return context.json({ items: [], revision: 0, hasMore: records.size > 0 });
+    }
     const changes = [...records.values()]
-      .filter(({ revision }) => revision > Number(context.req.query('sinceRevision')))
+      .filter(({ revision }) => revision > sinceRevision)
       .sort((first, second) => first.revision - second.revision);
     const items = changes.slice(0, feedPageSize);
     const hasMore = changes.length > items.length;
     return context.json({
       items,
       hasMore,
-      revision: hasMore ? items.at(-1).revision : getRevision(),
+      revision: hasMore ? items.at(-1).revision : knownRevisions.at(-1),
     });
   });
   app.post('/photos', async (context) => {
@@ -83,8 +94,8 @@ export function createPhotoServer({ feedPageSize = 100 } = {}) {
     countRequests: (route) => requests.filter((other) => other === route).length,
     /** Returns a function that restores the server to its present state. */
     createBackup() {
-      const backup = new Map(records);
-      return () => (records = new Map(backup));
+      const backup = { records: new Map(records), knownRevisions: [...knownRevisions] };
+      return () => ({ records, knownRevisions } = backup);
     },
     intercept,
     /** Holds the requests to `route`, before or after the server processes them, until `release()`. */

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import type { AuthServices } from './authServices';
 import type { UserScope } from './userScope';
 
+import { getUser } from '@/lib/auth';
 import type { UploadCounts } from '@/lib/photos';
 import type { NetworkStatus, Unsubscribe } from '@/services/adapters/types';
 import { createPhotoFeedRepository } from '@/services/database/photoFeedRepository';
@@ -10,7 +11,6 @@ import { createPhotoQueueRepository } from '@/services/database/photoQueueReposi
 import { createPhotoRepository, type PhotoRepository } from '@/services/database/photoRepository';
 import { subscribeToForeground } from '@/services/foreground';
 import { runInBackground } from '@/services/logger';
-import { guardDatabase, guardFiles } from '@/services/photos/disposalGuards';
 import { createPhotoApi } from '@/services/photos/photoApi';
 import { createPhotoFileLoader, type LoadPhotoFile } from '@/services/photos/photoFileLoader';
 import { createPhotoService, type PhotoService } from '@/services/photos/photoService';
@@ -27,9 +27,9 @@ export interface PhotoServices
   getUploadCounts(): Promise<UploadCounts>;
   /** Makes each pending or failed upload due, with all of its retries. */
   retryUploads(): Promise<void>;
-  /** Reads the server's change feed. */
+  /** Reads the server's change feed, then sends the queued deletions and the due uploads. */
   requestSync(): void;
-  /** Aborts the requests in flight. Uploads, downloads and the feed write nothing afterwards. */
+  /** Aborts the requests in flight, and drops their responses. */
   dispose(): void;
 }
 
@@ -40,9 +40,8 @@ export function createPhotoServices(
   const { files, photoLibrary, network } = adapters;
   const store = createPhotoStore();
   const disposal = new AbortController();
-  const guardedDatabase = guardDatabase(database, disposal.signal);
   const repository = createPhotoRepository(database, userId);
-  const queue = createPhotoQueueRepository(guardedDatabase, userId);
+  const queue = createPhotoQueueRepository(database, userId);
   const server = {
     api: createPhotoApi(auth.createUserClient(userId), disposal.signal),
     isServerAvailable: () =>
@@ -53,7 +52,7 @@ export function createPhotoServices(
     userId,
     queue,
     files,
-    feed: createPhotoFeedRepository(guardedDatabase, userId),
+    feed: createPhotoFeedRepository(database, userId),
     disposalSignal: disposal.signal,
     onFeedRead: (feedStatus) => store.setState({ feedStatus }),
   });
@@ -66,7 +65,7 @@ export function createPhotoServices(
     trackServerAccess(store, network, auth.store),
     // `dispose` runs only after React unmounts, which is later than the removal of the user's data.
     auth.store.subscribe((state) => {
-      if (state.status === 'signedOut' || state.user.id !== userId) disposal.abort();
+      if (getUser(state)?.id !== userId) disposal.abort();
     }),
   ];
 
@@ -78,15 +77,10 @@ export function createPhotoServices(
       files,
       photoLibrary,
       onUploadQueued: transfers.requestUploads,
-      onDeletionQueued: transfers.requestDeletions,
+      onDeletionQueued: transfers.requestSync,
     }),
     store,
-    loadPhotoFile: createPhotoFileLoader({
-      ...server,
-      userId,
-      repository: createPhotoRepository(guardedDatabase, userId),
-      files: guardFiles(files, disposal.signal),
-    }),
+    loadPhotoFile: createPhotoFileLoader({ ...server, userId, repository, files }),
     getUploadCounts: queue.getUploadCounts,
     async retryUploads() {
       await queue.resetUploads();

@@ -15,6 +15,8 @@ export interface UploadCounts {
   /** The pending photos that have failed before, and wait for a retry. */
   retryingCount: number;
   failedCount: number;
+  /** The pending or failed photos that the server last refused for the account's storage limit. */
+  overQuotaCount: number;
 }
 
 export interface PhotoRow {

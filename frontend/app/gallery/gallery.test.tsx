@@ -37,6 +37,7 @@ async function setOnline(isOnline) {
   await advanceTime();
 }
 
+const refuseOverQuota = () => Response.json({ code: 'quota_exceeded' }, { status: 413 });
 const getTile = (name) => screen.getByRole('button', { name });
 
 describe('from the shutter', () => {
@@ -145,6 +146,26 @@ describe('notices', () => {
     expect(getTile(/Uploaded$/)).toBeOnTheScreen();
   });
 
+  it('says that the storage of the account is full', async () => {
+    server.intercept(UPLOAD_ROUTE, refuseOverQuota);
+    await storePhoto(phone);
+
+    await openGallery();
+
+    expect(screen.getByText('Your photo storage is full')).toBeOnTheScreen();
+  });
+
+  it('drops the storage notice once the photo is uploaded', async () => {
+    const restoreRoute = server.intercept(UPLOAD_ROUTE, refuseOverQuota);
+    await storePhoto(phone);
+    await openGallery();
+    restoreRoute();
+
+    await pressButton('Retry all');
+
+    expect(screen.queryByText('Your photo storage is full')).toBeNull();
+  });
+
   it('offers a sign-in when the token is rejected', async () => {
     server.intercept(UPLOAD_ROUTE, () => Response.json({ code: 'invalid_token' }, { status: 401 }));
     await storePhoto(phone);
@@ -170,6 +191,14 @@ describe('with no photos', () => {
     await openGallery();
 
     expect(screen.queryByText('No photos yet')).toBeNull();
+  });
+
+  it('says that the feed could not be read', async () => {
+    server.intercept(FEED_ROUTE, refuseRequest);
+
+    await openGallery();
+
+    expect(screen.getByText(/couldn’t check for photos/)).toBeOnTheScreen();
   });
 
   it('reads a failed feed again on request', async () => {

@@ -13,12 +13,21 @@ export function useUploadNotice(): NoticeProps | null {
   // The account banner explains a rejected token.
   if (!counts || serverAccess === 'tokenRejected') return null;
 
-  const { pendingCount, retryingCount, failedCount } = counts;
+  const { pendingCount, retryingCount, failedCount, overQuotaCount } = counts;
+  const retryAction = { label: 'Retry all', onPress: retryUploads };
+  if (overQuotaCount > 0) {
+    return {
+      tone: 'warning',
+      title: 'Your photo storage is full',
+      text: `${formatCount(overQuotaCount, 'photo')} couldn’t be uploaded. Delete some older ones to make room.`,
+      action: retryAction,
+    };
+  }
   if (failedCount > 0) {
     return {
       tone: 'warning',
       text: `${formatCount(failedCount, 'photo')} couldn’t be uploaded.`,
-      action: { label: 'Retry all', onPress: retryUploads },
+      action: retryAction,
     };
   }
   if (pendingCount > 0 && serverAccess === 'offline') {
@@ -31,7 +40,7 @@ export function useUploadNotice(): NoticeProps | null {
     return {
       icon: 'time-outline',
       text: `${formatCount(retryingCount, 'photo')} didn’t upload yet. We’ll try again soon.`,
-      action: { label: 'Retry all', onPress: retryUploads },
+      action: retryAction,
     };
   }
   return null;

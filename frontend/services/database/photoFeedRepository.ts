@@ -11,11 +11,11 @@ export interface PhotoFeedRepository {
   getRevision(): Promise<number>;
   /** Applies the items and stores the revision in one transaction. */
   applyFeedPage(page: ApiSchemas['PhotoFeed']): Promise<void>;
-  /**
-   * Returns to revision 0, and queues each photo whose original is on the phone. Reading the feed
-   * again takes those that the server still has off the queue.
-   */
+  /** Returns to revision 0, where the feed has listed no photo. */
   resetFeed(): Promise<void>;
+  /** Returns the uploaded photos that the feed has not listed, and whose original is on the phone. */
+  listUnconfirmedPhotoIds(): Promise<string[]>;
+  requeueUploads(photoIds: string[]): Promise<void>;
 }
 
 export function createPhotoFeedRepository(database: Database, userId: string): PhotoFeedRepository {
@@ -32,19 +32,36 @@ export function createPhotoFeedRepository(database: Database, userId: string): P
     applyFeedPage: ({ items, revision }) =>
       database.write(['photos'], async (sql) => {
         for (const item of items) {
-          if (item.deleted) await replaceWithTombstone(sql, userId, item.id, { isOnServer: true });
+          if (item.deleted) await replaceWithTombstone(sql, userId, item.id, { isConfirmed: true });
           else await applyUploadedPhoto(sql, userId, item);
         }
         await upsertRevision(sql, userId, revision);
       }),
     resetFeed: () =>
-      database.write(['photos'], async (sql) => {
+      database.write([], async (sql) => {
         await sql.runAsync(
-          `UPDATE photos SET ${RESET_UPLOAD}
-           WHERE user_id = ? AND upload_state = 'uploaded' AND local_path IS NOT NULL`,
+          "UPDATE photos SET is_awaiting_feed = 1 WHERE user_id = ? AND upload_state = 'uploaded'",
           [userId],
         );
         await upsertRevision(sql, userId, 0);
+      }),
+    async listUnconfirmedPhotoIds() {
+      const rows = await database.read((sql) =>
+        sql.getAllAsync<{ id: string }>(
+          'SELECT id FROM photos WHERE user_id = ? AND is_awaiting_feed AND local_path IS NOT NULL',
+          [userId],
+        ),
+      );
+      return rows.map(({ id }) => id);
+    },
+    requeueUploads: (photoIds) =>
+      database.write(['photos'], async (sql) => {
+        for (const photoId of photoIds) {
+          await sql.runAsync(`UPDATE photos SET ${RESET_UPLOAD} WHERE user_id = ? AND id = ?`, [
+            userId,
+            photoId,
+          ]);
+        }
       }),
   };
 }
@@ -63,14 +80,15 @@ async function applyUploadedPhoto(
 ): Promise<void> {
   const key = [userId, item.id];
   const photoUpdate = await sql.runAsync(
-    "UPDATE photos SET upload_state = 'uploaded', remote_url = ? WHERE user_id = ? AND id = ?",
+    `UPDATE photos SET upload_state = 'uploaded', is_awaiting_feed = 0, remote_url = ?
+     WHERE user_id = ? AND id = ?`,
     [item.remoteUrl, ...key],
   );
   if (photoUpdate.changes > 0) return;
 
   // The server has a photo that the user deleted, so its deletion is queued again.
   const tombstoneUpdate = await sql.runAsync(
-    'UPDATE photo_tombstones SET is_on_server = 0 WHERE user_id = ? AND photo_id = ?',
+    'UPDATE photo_tombstones SET is_confirmed = 0 WHERE user_id = ? AND photo_id = ?',
     key,
   );
   if (tombstoneUpdate.changes > 0) return;

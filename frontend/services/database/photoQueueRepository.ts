@@ -3,6 +3,7 @@ import type { Database } from './database';
 import type { Photo, Timestamp } from '@/lib/models';
 import type { UploadCounts } from '@/lib/photos';
 import type { SqlConnection, SqlValue } from '@/services/adapters/types';
+import type { ApiErrorCode } from '@/services/api/client';
 
 export interface QueuedUpload extends Pick<Photo, 'id' | 'petId' | 'takenAt' | 'localPath'> {
   failureCount: number;
@@ -15,16 +16,16 @@ export interface PhotoQueueRepository {
   /** Returns the pending upload that is due first. It may not be due yet. */
   getNextUpload(): Promise<QueuedUpload | null>;
   markUploaded(photoId: string, remoteUrl: string): Promise<void>;
-  scheduleRetry(photoId: string, nextUploadAt: Timestamp): Promise<void>;
-  markFailed(photoId: string): Promise<void>;
+  scheduleRetry(photoId: string, nextUploadAt: Timestamp, errorCode: ApiErrorCode): Promise<void>;
+  /** `errorCode` is null when no request was sent. */
+  markFailed(photoId: string, errorCode: ApiErrorCode | null): Promise<void>;
   /** Makes each pending or failed upload due, with all of its retries. */
   resetUploads(): Promise<void>;
   listQueuedDeletionIds(): Promise<string[]>;
-  markDeletionSent(photoId: string): Promise<void>;
 }
 
-export const RESET_UPLOAD =
-  "upload_state = 'pending', upload_failure_count = 0, next_upload_at = 0";
+export const RESET_UPLOAD = `upload_state = 'pending', upload_failure_count = 0,
+  upload_error_code = NULL, next_upload_at = 0, is_awaiting_feed = 0`;
 
 export function createPhotoQueueRepository(
   database: Database,
@@ -48,14 +49,19 @@ export function createPhotoQueueRepository(
     getUploadCounts: () => database.read((sql) => selectUploadCounts(sql, userId)),
     getNextUpload: () => database.read((sql) => selectNextUpload(sql, userId)),
     markUploaded: (photoId, remoteUrl) =>
-      updatePendingPhoto(photoId, "upload_state = 'uploaded', remote_url = ?", [remoteUrl]),
-    scheduleRetry: (photoId, nextUploadAt) =>
       updatePendingPhoto(
         photoId,
-        'upload_failure_count = upload_failure_count + 1, next_upload_at = ?',
-        [nextUploadAt],
+        "upload_state = 'uploaded', is_awaiting_feed = 1, remote_url = ?",
+        [remoteUrl],
       ),
-    markFailed: (photoId) => updatePendingPhoto(photoId, "upload_state = 'failed'"),
+    scheduleRetry: (photoId, nextUploadAt, errorCode) =>
+      updatePendingPhoto(
+        photoId,
+        'upload_failure_count = upload_failure_count + 1, next_upload_at = ?, upload_error_code = ?',
+        [nextUploadAt, errorCode],
+      ),
+    markFailed: (photoId, errorCode) =>
+      updatePendingPhoto(photoId, "upload_state = 'failed', upload_error_code = ?", [errorCode]),
     async resetUploads() {
       await database.write(['photos'], (sql) =>
         sql.runAsync(
@@ -68,19 +74,11 @@ export function createPhotoQueueRepository(
     async listQueuedDeletionIds() {
       const rows = await database.read((sql) =>
         sql.getAllAsync<{ id: string }>(
-          'SELECT photo_id AS id FROM photo_tombstones WHERE user_id = ? AND NOT is_on_server',
+          'SELECT photo_id AS id FROM photo_tombstones WHERE user_id = ? AND NOT is_confirmed',
           [userId],
         ),
       );
       return rows.map(({ id }) => id);
-    },
-    async markDeletionSent(photoId) {
-      await database.write([], (sql) =>
-        sql.runAsync(
-          'UPDATE photo_tombstones SET is_on_server = 1 WHERE user_id = ? AND photo_id = ?',
-          [userId, photoId],
-        ),
-      );
     },
   };
 }
@@ -90,11 +88,12 @@ async function selectUploadCounts(sql: SqlConnection, userId: string): Promise<U
     `SELECT count(*) FILTER (WHERE upload_state = 'pending') AS pendingCount,
             count(*) FILTER (WHERE upload_state = 'pending' AND upload_failure_count > 0)
               AS retryingCount,
-            count(*) FILTER (WHERE upload_state = 'failed') AS failedCount
+            count(*) FILTER (WHERE upload_state = 'failed') AS failedCount,
+            count(*) FILTER (WHERE upload_error_code = 'quota_exceeded') AS overQuotaCount
      FROM photos WHERE user_id = ? AND upload_state IN ('pending', 'failed')`,
     [userId],
   );
-  return counts ?? { pendingCount: 0, retryingCount: 0, failedCount: 0 };
+  return counts ?? { pendingCount: 0, retryingCount: 0, failedCount: 0, overQuotaCount: 0 };
 }
 
 function selectNextUpload(sql: SqlConnection, userId: string): Promise<QueuedUpload | null> {

@@ -76,7 +76,7 @@ export function createPhotoRepository(database: Database, userId: string): Photo
     },
     deletePhoto: (photoId) =>
       database.write(['photos'], (sql) =>
-        replaceWithTombstone(sql, userId, photoId, { isOnServer: false }),
+        replaceWithTombstone(sql, userId, photoId, { isConfirmed: false }),
       ),
   };
 }
@@ -119,12 +119,12 @@ export async function replaceWithTombstone(
   sql: SqlConnection,
   userId: string,
   photoId: string,
-  { isOnServer }: { isOnServer: boolean },
+  { isConfirmed }: { isConfirmed: boolean },
 ): Promise<void> {
   await sql.runAsync('DELETE FROM photos WHERE user_id = ? AND id = ?', [userId, photoId]);
   await sql.runAsync(
-    'INSERT OR REPLACE INTO photo_tombstones (user_id, photo_id, is_on_server) VALUES (?, ?, ?)',
-    [userId, photoId, Number(isOnServer)],
+    'INSERT OR REPLACE INTO photo_tombstones (user_id, photo_id, is_confirmed) VALUES (?, ?, ?)',
+    [userId, photoId, Number(isConfirmed)],
   );
 }
 

@@ -54,6 +54,17 @@ describe('feed', () => {
     expect(await harness.listPhotoIds()).toEqual([id]);
   });
 
+  it('does not repeat an upload that ended during the read', async () => {
+    const release = server.hold(FEED_ROUTE, { isProcessed: true });
+    await harness.sync();
+    await harness.takePhoto();
+
+    release();
+    await harness.advanceTime();
+
+    expect(server.countRequests(UPLOAD_ROUTE)).toBe(1);
+  });
+
   it('reads again a minute after a failure', async () => {
     const id = server.addPhoto();
     const restoreRoute = server.intercept(FEED_ROUTE, refuseRequest);
@@ -146,6 +157,15 @@ describe('deletion', () => {
     expect(server.getPhotoIds()).toEqual([]);
   });
 
+  it('is not sent again once the feed lists it', async () => {
+    const { id } = await harness.takePhoto();
+    await harness.deletePhoto(id);
+
+    await harness.sync();
+
+    expect(server.countRequests(`DELETE /photos/${id}`)).toBe(1);
+  });
+
   it('is sent again after a refusal', async () => {
     const { id } = await harness.takePhoto();
     const restoreRoute = server.intercept(`DELETE /photos/${id}`, refuseRequest);
@@ -194,6 +214,40 @@ describe('restored server', () => {
 
     expect(server.getPhotoIds()).toEqual([keptPhoto.id, lostPhoto.id]);
     expect(server.countRequests(UPLOAD_ROUTE)).toBe(3);
+  });
+
+  it('uploads a lost photo after other phones have passed its revision', async () => {
+    const restoreBackup = server.createBackup();
+    const { id } = await harness.takePhoto();
+    await harness.sync();
+    restoreBackup();
+    const otherIds = [server.addPhoto(), server.addPhoto()];
+
+    await harness.sync();
+
+    expect(server.getPhotoIds()).toEqual([...otherIds, id]);
+  });
+
+  it('uploads a lost photo that the feed had not listed yet', async () => {
+    const restoreBackup = server.createBackup();
+    const { id } = await harness.takePhoto();
+    restoreBackup();
+
+    await harness.sync();
+
+    expect(server.getPhotoIds()).toEqual([id]);
+  });
+
+  it('repeats a lost deletion that the feed had not listed yet', async () => {
+    const { id } = await harness.takePhoto();
+    await harness.sync();
+    const restoreBackup = server.createBackup();
+    await harness.deletePhoto(id);
+    restoreBackup();
+
+    await harness.sync();
+
+    expect(server.getPhotoIds()).toEqual([]);
   });
 
   it('keeps a photo that is absent from the feed', async () => {

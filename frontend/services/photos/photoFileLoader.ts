@@ -1,10 +1,10 @@
 import { Semaphore } from 'async-mutex';
 
-import type { SyncFiles } from './disposalGuards';
 import type { PhotoApi } from './photoApi';
 import { getPhotoPath } from './photoPaths';
 
 import type { PhotoFile, PhotoVariant } from '@/lib/photos';
+import type { FileStorage } from '@/services/adapters/types';
 import { ApiError } from '@/services/api/client';
 import type { PhotoRepository } from '@/services/database/photoRepository';
 
@@ -29,7 +29,7 @@ interface Dependencies {
   userId: string;
   repository: PhotoRepository;
   api: PhotoApi;
-  files: SyncFiles;
+  files: FileStorage;
   isServerAvailable(): boolean;
 }
 
@@ -59,6 +59,7 @@ export function createPhotoFileLoader({
       throw error;
     }
 
+    // The photo or the account may have been deleted during the download.
     if (!(await repository.getPhoto(photoId))) {
       await files.deleteFile(path);
       return { status: 'lost' };

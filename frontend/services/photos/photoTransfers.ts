@@ -1,7 +1,7 @@
 import { BackgroundJob } from './backgroundJob';
 import { syncFeed } from './feedSync';
 import type { PhotoApi } from './photoApi';
-import { sendQueuedDeletions, uploadDuePhotos } from './uploadQueue';
+import { uploadDuePhotos } from './uploadQueue';
 
 import type { FileStorage } from '@/services/adapters/types';
 import type { PhotoFeedRepository } from '@/services/database/photoFeedRepository';
@@ -11,7 +11,6 @@ export interface PhotoTransfers {
   /** Reads the change feed, then sends the queued deletions and the due uploads. */
   requestSync(): void;
   requestUploads(): void;
-  requestDeletions(): void;
 }
 
 interface Dependencies {
@@ -25,40 +24,35 @@ interface Dependencies {
   onFeedRead(status: 'synced' | 'failed'): void;
 }
 
-/** The three jobs run independently, so a slow upload delays neither the feed nor a deletion. */
+/** Uploads are a separate job, so a slow one delays neither the feed nor a deletion. */
 export function createPhotoTransfers(dependencies: Dependencies): PhotoTransfers {
-  const { disposalSignal, isServerAvailable, onFeedRead } = dependencies;
+  const { queue, api, disposalSignal, isServerAvailable, onFeedRead } = dependencies;
   const uploadJob = new BackgroundJob(
     'Uploading photos',
     () => uploadDuePhotos(dependencies),
     disposalSignal,
   );
-  const deletionJob = new BackgroundJob(
-    'Sending photo deletions',
-    () => sendQueuedDeletions(dependencies),
-    disposalSignal,
-  );
-  const syncJob = new BackgroundJob('Reading the photo feed', syncPhotos, disposalSignal);
+  const syncJob = new BackgroundJob('Syncing photos', syncPhotos, disposalSignal);
 
-  // The feed comes first: a write raises a restored server's revision, which could hide the restore.
-  async function syncPhotos(): Promise<null> {
-    if (!isServerAvailable()) return null;
+  async function readFeed(): Promise<void> {
     try {
       await syncFeed(dependencies);
       onFeedRead('synced');
-      return null;
     } catch (error) {
       onFeedRead('failed');
       throw error;
     } finally {
-      deletionJob.requestRun();
       uploadJob.requestRun();
     }
   }
 
-  return {
-    requestSync: syncJob.requestRun,
-    requestUploads: uploadJob.requestRun,
-    requestDeletions: deletionJob.requestRun,
-  };
+  // The feed comes first, because it takes the deletions that it lists off the queue.
+  async function syncPhotos(): Promise<null> {
+    if (!isServerAvailable()) return null;
+    await readFeed();
+    for (const photoId of await queue.listQueuedDeletionIds()) await api.deletePhoto(photoId);
+    return null;
+  }
+
+  return { requestSync: syncJob.requestRun, requestUploads: uploadJob.requestRun };
 }

@@ -32,7 +32,7 @@ async function attemptUpload(
   { queue, api, files, isServerAvailable }: Dependencies,
 ): Promise<void> {
   const { localPath } = upload;
-  if (!localPath || !(await files.hasFile(localPath))) return queue.markFailed(upload.id);
+  if (!localPath || !(await files.hasFile(localPath))) return queue.markFailed(upload.id, null);
 
   try {
     const remoteUrl = await api.uploadPhoto(upload, await files.getUploadBody(localPath));
@@ -41,27 +41,13 @@ async function attemptUpload(
     // A lost network, a rejected token or a local failure uses up no retry.
     if (!isServerAvailable() || !isUploadFailure(error)) throw error;
     const delayMs = UPLOAD_RETRY_DELAYS_MS[upload.failureCount];
-    if (delayMs === undefined) await queue.markFailed(upload.id);
-    else await queue.scheduleRetry(upload.id, Date.now() + delayMs);
+    if (delayMs === undefined) await queue.markFailed(upload.id, error.code);
+    else await queue.scheduleRetry(upload.id, Date.now() + delayMs, error.code);
   }
 }
 
-function isUploadFailure(error: unknown): boolean {
+function isUploadFailure(error: unknown): error is ApiError {
   return (
     error instanceof ApiError && error.code !== 'invalid_token' && error.code !== 'account_deleted'
   );
-}
-
-/** Sends each queued deletion. Rejects on the first failure, which leaves the rest queued. */
-export async function sendQueuedDeletions({
-  queue,
-  api,
-  isServerAvailable,
-}: Dependencies): Promise<null> {
-  if (!isServerAvailable()) return null;
-  for (const photoId of await queue.listQueuedDeletionIds()) {
-    await api.deletePhoto(photoId);
-    await queue.markDeletionSent(photoId);
-  }
-  return null;
 }

@@ -7,7 +7,10 @@ export const CREATE_PHOTOS = `
     remote_url TEXT,
     upload_state TEXT NOT NULL,
     upload_failure_count INTEGER NOT NULL DEFAULT 0,
+    upload_error_code TEXT,
     next_upload_at INTEGER NOT NULL DEFAULT 0,
+    -- True from an upload's 200, or a reset of the feed, until the feed lists the photo.
+    is_awaiting_feed INTEGER NOT NULL DEFAULT 0,
     taken_at INTEGER NOT NULL,
     taken_date TEXT NOT NULL,
     PRIMARY KEY (user_id, id)
@@ -20,7 +23,8 @@ export const CREATE_PHOTOS = `
   CREATE TABLE photo_tombstones (
     user_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
     photo_id TEXT NOT NULL,
-    is_on_server INTEGER NOT NULL,
+    -- False until the feed lists the deletion. The DELETE request is repeated until then.
+    is_confirmed INTEGER NOT NULL,
     PRIMARY KEY (user_id, photo_id)
   ) STRICT;
 
