@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, Gallery, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 
@@ -16,6 +16,13 @@ const MAX_SCALE = 5;
 /** The current photo and one on each side are mounted, and so downloaded. */
 const MOUNTED_PHOTO_COUNT = 3;
 const DEFAULT_ASPECT_RATIO = 3 / 4;
+
+// Zoom needs the full resolution, but Android crashes when it draws a bitmap above 100 MB (26
+// megapixels). With `fill`, expo-image on Android downscales only to that limit.
+const FULL_RESOLUTION_PROPS: ImageProps =
+  Platform.OS === 'android'
+    ? { contentFit: 'fill' }
+    : { contentFit: 'contain', allowDownscaling: false };
 
 interface Props {
   photos: Photo[];
@@ -89,9 +96,8 @@ function PhotoPage({ photo }: { photo: Photo }): ReactElement {
       source={uri}
       accessible
       accessibilityLabel={description}
-      contentFit="contain"
+      {...FULL_RESOLUTION_PROPS}
       cachePolicy="none"
-      allowDownscaling={false}
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       style={size}
     />

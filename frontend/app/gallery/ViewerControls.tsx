@@ -54,7 +54,8 @@ export function ViewerControls({
         <OriginalNotice photo={photo} />
         <View style={styles.row}>
           <PetButton petId={photo.petId} onPress={onChangePet} />
-          <ShareButton photoId={photo.id} />
+          {/* The key drops a share that is still downloading when the user moves to another photo. */}
+          <ShareButton key={photo.id} photoId={photo.id} />
           <IconButton icon="trash-outline" label="Delete photo" onPress={onDelete} />
         </View>
       </View>
