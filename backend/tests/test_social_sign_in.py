@@ -1,6 +1,8 @@
 """The app's part of social sign-in: from the one-time code to an account."""
 
 import asyncio
+import ssl
+from unittest.mock import Mock
 
 import pytest
 
@@ -140,3 +142,12 @@ async def test_plain_oauth2_provider_signs_in(start_client, provider, database):
     await sign_in_social(client, provider)
 
     assert tuple(await database.fetchrow("SELECT subject, email FROM account")) == ("42", EMAIL)
+
+
+async def test_sign_in_does_not_reload_the_ca_certificates(social_client, provider, monkeypatch):
+    load_certificates = Mock()
+    monkeypatch.setattr(ssl.SSLContext, "load_verify_locations", load_certificates)
+
+    (await sign_in_social(social_client, provider)).raise_for_status()
+
+    load_certificates.assert_not_called()

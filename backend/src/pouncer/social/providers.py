@@ -13,6 +13,9 @@ from pouncer.accounts.fields import choose_display_name, normalize_email
 from pouncer.config import Settings
 
 PROVIDER_TIMEOUT_SECONDS = 8
+# authlib creates an HTTP client for each request. Loading the CA certificates every time would
+# block the event loop for about 40 ms.
+SSL_CONTEXT = httpx2.create_ssl_context()
 
 
 class ProviderError(Exception):
@@ -64,6 +67,7 @@ class OAuthProvider:
                 "code_challenge_method": "S256",
                 "token_endpoint_auth_method": self.settings.token_auth_method,
                 "timeout": PROVIDER_TIMEOUT_SECONDS,
+                "verify": SSL_CONTEXT,
             },
         )
 
