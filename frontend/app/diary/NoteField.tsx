@@ -23,17 +23,26 @@ interface Props {
 export function NoteField({ entry, isGuardEnabled }: Props): ReactElement {
   const { history } = useUserServices();
   const [note, setNote] = useState(entry.ownerNote ?? '');
+  const [storedNote, setStoredNote] = useState(note);
   const save = useMutation({
     mutationFn: (text: string) => history.diary.saveNote(entry.id, text),
+    onSuccess: (_result, text) => setStoredNote(text),
     gcTime: 0,
   });
   const excessCount = countExcessCharacters(note);
   const isTooLong = excessCount > 0;
   const isUnsaved = isTooLong || save.isError;
+  const isSaving = save.isPending || note !== storedNote;
 
   function changeNote(text: string): void {
     setNote(text);
     if (countExcessCharacters(text) === 0) save.mutate(text);
+  }
+
+  function getStatusPrefix(): string {
+    if (isUnsaved) return 'Not saved · ';
+    if (isSaving) return 'Saving… · ';
+    return note === '' ? '' : 'Saved · ';
   }
 
   return (
@@ -59,7 +68,7 @@ export function NoteField({ entry, isGuardEnabled }: Props): ReactElement {
         isTabular
         style={styles.status}
       >
-        {note !== '' && (isUnsaved ? 'Not saved · ' : 'Saved · ')}
+        {getStatusPrefix()}
         {countCharacters(note)}/{OWNER_NOTE_MAX_LENGTH}
       </Text>
       {save.isError && !isTooLong && (

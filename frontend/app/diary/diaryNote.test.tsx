@@ -34,6 +34,15 @@ it('shows that the note is saved, with its length', async () => {
   expect(screen.getByText('Saved · 30/500')).toBeOnTheScreen();
 });
 
+it('does not show Saved before the commit', async () => {
+  const connection = await phone.adapters.openDatabase();
+  jest.spyOn(connection, 'runAsync').mockReturnValueOnce(new Promise(() => {}));
+
+  await enterText('Your note', NOTE);
+
+  expect(screen.getByText('Saving… · 30/500')).toBeOnTheScreen();
+});
+
 it('keeps a note when the screen is left right after the keystroke', async () => {
   fireEvent.changeText(getNoteInput(), NOTE);
   await pressButton('Back');
