@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
@@ -41,13 +41,16 @@ export function EntryNotice({ entry }: { entry: DiaryEntryDetails }): ReactEleme
     robot?.id === entry.robotId ? robot.nickname : null,
   );
 
+  // PlayRunning ends on this entry. A second screen for it would hold an outdated note.
+  const openRunningPlay = (): void => navigation.dispatch(StackActions.replace('PlayRunning'));
+
   if (isPlayResumed(entry)) {
     return (
       <Notice
         icon="bluetooth"
         title="Back in touch"
         text="The robot kept playing. This entry returns when the play ends, with your note."
-        action={{ label: 'Watch the play', onPress: () => navigation.navigate('PlayRunning') }}
+        action={{ label: 'Watch the play', onPress: openRunningPlay }}
       />
     );
   }

@@ -91,6 +91,18 @@ describe('a provisional entry of the paired robot', () => {
     expect(screen.getByLabelText('Your note')).toHaveDisplayValue(NOTE);
   });
 
+  it('leaves no screen with an outdated note after Watch the play', async () => {
+    await returnInRange();
+    await pressButton('Watch the play');
+    await pressButton(/^Stop/);
+    await advanceTime(2000);
+    await enterText('Your note', NOTE);
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('tab', { name: 'Diary' })).toBeSelected();
+  });
+
   it('keeps the note when the robot’s summary rewrites it', async () => {
     await enterText('Your note', NOTE);
     await pressButton('Back');
