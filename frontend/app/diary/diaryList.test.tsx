@@ -10,7 +10,7 @@ import { buildPet } from '@dev/testing/testDatabase';
 import { createSignedInPhone } from '@dev/testing/testPhone';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DIARY_PAGE_SIZE } from '@/services/database/diaryRepository';
+import { createDiaryRepository, DIARY_PAGE_SIZE } from '@/services/database/diaryRepository';
 
 let phone, addPlay;
 
@@ -87,15 +87,66 @@ it('renames Today when the app stays open past midnight', async () => {
   expect(getHeadings()).toEqual(['Diary', 'Yesterday']);
 });
 
-it('loads the next page at the end of the list', async () => {
-  for (let index = 0; index < DIARY_PAGE_SIZE; index++) await addPlay('2027-01-10T09:00');
-  await addPlay('2027-01-09T09:00');
+describe('with more than one page', () => {
+  async function openDiaryAtEnd() {
+    await openDiary();
+    fireEvent(screen.getByTestId('diary-list'), 'endReached');
+    await advanceTime();
+  }
+
+  beforeEach(async () => {
+    for (let index = 0; index < DIARY_PAGE_SIZE; index++) await addPlay('2027-01-10T09:00');
+    await addPlay('2027-01-09T09:00');
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    await openDiaryAtEnd();
+
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+  });
+
+  describe('when the next page fails', () => {
+    let spies;
+
+    beforeEach(async () => {
+      const connection = await phone.adapters.openDatabase();
+      const { getAllAsync } = connection;
+      spies = [
+        jest.spyOn(console, 'warn').mockImplementation(() => {}),
+        jest.spyOn(connection, 'getAllAsync').mockImplementation(async (source, parameters) => {
+          const hasCursor = source.includes('diary_entries') && parameters.includes('2027-01-10');
+          if (hasCursor) throw new Error('disk I/O error');
+          return getAllAsync(source, parameters);
+        }),
+      ];
+      await openDiaryAtEnd();
+    });
+
+    const restoreSpies = () => spies.forEach((spy) => spy.mockRestore());
+    afterEach(restoreSpies);
+
+    it('says so', () => {
+      expect(screen.getByText('Older entries didn’t load.')).toBeOnTheScreen();
+    });
+
+    it('loads it on Try again', async () => {
+      restoreSpies();
+      fireEvent.press(screen.getByText('Try again'));
+      await advanceTime();
+
+      expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+    });
+  });
+});
+
+it('says that an entry was deleted when its row is outdated', async () => {
+  const entryId = await addPlay('2027-01-10T09:00');
   await openDiary();
+  await createDiaryRepository(phone.database, phone.userId).deleteEntry(entryId);
 
-  fireEvent(screen.getByTestId('diary-list'), 'endReached');
-  await advanceTime();
+  await pressButton(/18 min/);
 
-  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+  expect(screen.getByText('This entry was deleted')).toBeOnTheScreen();
 });
 
 it('shows an entry under its new pet after Change pet', async () => {
