@@ -3,8 +3,8 @@ import { openSettings } from 'expo-linking';
 
 import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
 import { createNativeBluetooth } from '@/services/adapters/native/bluetooth';
-import { openDeviceDatabase } from '@/services/adapters/native/database';
-import { nativeSharing, pickNativeDocument } from '@/services/adapters/native/documents';
+import { createDatabaseOpener } from '@/services/adapters/native/database';
+import { createNativeSharing, pickNativeDocument } from '@/services/adapters/native/documents';
 import { nativeFiles } from '@/services/adapters/native/files';
 import { triggerNativeHaptic } from '@/services/adapters/native/haptics';
 import { createNativeNetwork } from '@/services/adapters/native/network';
@@ -19,12 +19,12 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     authRedirectUri: 'pouncer://auth/callback',
     fetch: (request) => fetch(request),
     openWebSocket: (url) => new WebSocket(url),
-    openDatabase: openDeviceDatabase,
+    openDatabase: createDatabaseOpener(),
     bluetooth: createNativeBluetooth(),
     secureStorage: nativeSecureStorage,
     files: nativeFiles,
     photoLibrary: nativePhotoLibrary,
-    sharing: nativeSharing,
+    sharing: createNativeSharing(),
     network: createNativeNetwork(),
     cameraPermission: createPermission(
       Camera.getCameraPermissionsAsync,

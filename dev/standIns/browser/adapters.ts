@@ -1,4 +1,4 @@
-import { openDeviceDatabase } from '@/services/adapters/native/database';
+import { createDatabaseOpener } from '@/services/adapters/native/database';
 import type { Adapters, PickedDocument, SecureStorage } from '@/services/adapters/types';
 import { getDocumentAsync } from 'expo-document-picker';
 
@@ -10,7 +10,6 @@ import { createDeviceAdapters, type DeviceStore } from '@dev/standIns/device';
 const secureStorage: SecureStorage = {
   getItem: async (key) => localStorage.getItem(`secure/${key}`),
   setItem: async (key, value) => localStorage.setItem(`secure/${key}`, value),
-  deleteItem: async (key) => localStorage.removeItem(`secure/${key}`),
 };
 
 async function downloadFile(href: string, fileName: string): Promise<void> {
@@ -34,7 +33,7 @@ export async function createBrowserAdapters(
     apiUrl,
     authRedirectUri: `${location.origin}/auth/callback`,
     openWebSocket: (url) => new WebSocket(url),
-    openDatabase: openDeviceDatabase,
+    openDatabase: createDatabaseOpener(),
     secureStorage,
     files,
     sharing: {

@@ -28,7 +28,6 @@ export interface SqlConnection {
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  deleteItem(key: string): Promise<void>;
 }
 
 /** Each `path` is relative to the app's document directory, which moves when iOS updates the app. */
@@ -64,6 +63,7 @@ export interface Sharing {
 
 export interface PickedDocument {
   sizeBytes: number;
+  /** On iOS, rejects if the file is not text. */
   readText(): Promise<string>;
 }
 

@@ -12,7 +12,7 @@ function prepareFile(path: string): File {
   return file;
 }
 
-function deleteIfExists(entry: File | Directory): void {
+export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
