@@ -9,8 +9,10 @@ import { createPhotoServices, type PhotoServices } from './photoServices';
 import { createQueryClient, invalidateTables } from './queryClient';
 import { createRobotServices, type RobotServices } from './robotServices';
 
+import type { Unsubscribe } from '@/services/adapters/types';
 import { insertUser } from '@/services/database/userRepository';
-import { runInBackground } from '@/services/logger';
+import { Emitter } from '@/services/emitter';
+import { logError, runInBackground } from '@/services/logger';
 import { loadSettings, saveSettings } from '@/services/settingsStorage';
 import { createSettingsStore, type SettingsStore } from '@/stores/settingsStore';
 
@@ -24,6 +26,7 @@ export interface UserServices {
   history: HistoryServices;
   photos: PhotoServices;
   backup: BackupServices;
+  subscribeToSettingsSaveFailures(listener: () => void): Unsubscribe;
   dispose(): void;
 }
 
@@ -43,9 +46,13 @@ export async function createUserServices(app: AppServices, userId: string): Prom
   });
 
   const settingsStore = createSettingsStore(settings);
-  const unsubscribeFromSettings = settingsStore.subscribe((changedSettings) =>
-    runInBackground('Saving the settings', saveSettings(userId, changedSettings)),
-  );
+  const settingsSaveFailures = new Emitter();
+  const unsubscribeFromSettings = settingsStore.subscribe((changedSettings) => {
+    saveSettings(userId, changedSettings).catch((error: unknown) => {
+      logError('Saving the settings', error);
+      settingsSaveFailures.emit();
+    });
+  });
   const unsubscribeFromCommits = app.subscribeToCommits((changedTables) =>
     runInBackground('Refetching queries', invalidateTables(queryClient, changedTables)),
   );
@@ -59,6 +66,7 @@ export async function createUserServices(app: AppServices, userId: string): Prom
     history: createHistoryServices(scope),
     photos,
     backup: createBackupServices(scope),
+    subscribeToSettingsSaveFailures: settingsSaveFailures.subscribe,
     dispose() {
       unsubscribeFromCommits();
       unsubscribeFromSettings();

@@ -19,12 +19,14 @@ import { PlayRunningScreen } from '@/app/play/PlayRunningScreen';
 import { PlaySetupScreen } from '@/app/play/PlaySetupScreen';
 import { AppearanceScreen } from '@/app/settings/AppearanceScreen';
 import { HelpScreen } from '@/app/settings/HelpScreen';
+import { useSettingsSaveNotice } from '@/app/settings/useSettingsSaveNotice';
 import { usePets } from '@/hooks/usePets';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 /** The screens of a signed-in user. A user with no pet sees only Pet setup. */
 export function RootNavigator(): ReactElement {
+  useSettingsSaveNotice();
   const hasPets = usePets().length > 0;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

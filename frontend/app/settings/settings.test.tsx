@@ -1,6 +1,7 @@
 import { createPairedPhone } from '@dev/testing/pairedPhone';
 import { launchApp, pressButton, pressControl, pressTab, restartApp } from '@dev/testing/renderApp';
 import { signInPhone } from '@dev/testing/testPhone';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { loadSettings } from '@/services/settingsStorage';
@@ -56,6 +57,16 @@ it('keeps the accent colour after a restart', async () => {
   await pressButton(/Appearance/);
 
   expect(screen.getByRole('radio', { name: 'Coral' })).toBeChecked();
+});
+
+it('shows a failed save', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+
+  await pressControl('switch', 'Vibration');
+  warn.mockRestore();
+
+  expect(screen.getByText(/Couldn’t save that choice/)).toBeOnTheScreen();
 });
 
 it('keeps the default settings for another account', async () => {
