@@ -3,6 +3,8 @@ import { OTHER_USER_ID } from '@dev/testing/testDatabase';
 
 import { createStatsRepository } from './statsRepository';
 
+import { addLocalDays } from '@/lib/dates';
+
 const TODAY = '2027-01-10';
 
 let database, pet, otherPet, stats, addPlay;
@@ -135,6 +137,18 @@ describe('getDailyProgress', () => {
 
     expect(await getProgress()).toMatchObject({ streakDayCount: 1 });
   });
+
+  it.each([29, 30, 31, 65])(
+    'counts a streak of %i days after a day below the goal',
+    async (dayCount) => {
+      const dates = Array.from({ length: 100 }, (_, index) => addLocalDays(TODAY, -1 - index));
+      const [shortDate] = dates.splice(dayCount, 1);
+      await addGoalDays(...dates);
+      await addPlay(`${shortDate}T08:00`, { activeSec: 60 });
+
+      expect(await getProgress()).toMatchObject({ streakDayCount: dayCount });
+    },
+  );
 
   it('continues across a year boundary', async () => {
     await addGoalDays('2026-12-30', '2026-12-31', '2027-01-01');

@@ -1,6 +1,7 @@
 import type { Database } from './database';
 import { IS_FINISHED } from './playSessionConditions';
 
+import { addLocalDays } from '@/lib/dates';
 import type { LocalDate, Pet } from '@/lib/models';
 import { toMinutes } from '@/lib/quantities';
 import {
@@ -33,6 +34,9 @@ const BUCKET_DATE: Record<BucketUnit, string> = {
   day: 'start_date',
   month: `substr(start_date, 1, 8) || '01'`,
 };
+
+/** A step costs one index lookup, so the streak is counted in long steps first, then by day. */
+const STREAK_STEP_DAY_COUNTS = [30, 1];
 
 export function createStatsRepository(database: Database, userId: string): StatsRepository {
   return {
@@ -88,26 +92,51 @@ async function sumActiveSec(
   return row?.activeSec ?? 0;
 }
 
-/**
- * Steps back one day at a time and stops at the first day below the goal, so it reads no older
- * history. It compares rounded minutes, as the bars and Home show them.
- */
+/** Returns the number of consecutive days at the goal that end on the day before `date`. */
 async function countStreakDaysBefore(
   sql: SqlConnection,
   userId: string,
   pet: PetGoal,
   date: LocalDate,
 ): Promise<number> {
-  const row = await sql.getFirstAsync<{ dayCount: number }>(
-    `WITH RECURSIVE streak (day, day_count) AS (
-       SELECT date(?, '-1 day'), 0
+  let dayCount = 0;
+  for (const stepDayCount of STREAK_STEP_DAY_COUNTS) {
+    const stepCount = await countGoalSteps(
+      sql,
+      userId,
+      pet,
+      addLocalDays(date, -dayCount),
+      stepDayCount,
+    );
+    dayCount += stepCount * stepDayCount;
+  }
+  return dayCount;
+}
+
+/**
+ * Steps back from `date` by `stepDayCount` days, and stops at the first step with a day below the
+ * goal, so it reads no older history. It compares rounded minutes, as the bars and Home show them.
+ */
+async function countGoalSteps(
+  sql: SqlConnection,
+  userId: string,
+  pet: PetGoal,
+  date: LocalDate,
+  stepDayCount: number,
+): Promise<number> {
+  const stepStartDate = `date(day, '-${stepDayCount} days')`;
+  const row = await sql.getFirstAsync<{ stepCount: number }>(
+    `WITH RECURSIVE steps (day) AS (
+       SELECT ?
        UNION ALL
-       SELECT date(day, '-1 day'), day_count + 1 FROM streak
-       WHERE (SELECT round(sum(active_sec) / 60.0)
-              ${FROM_COUNTED_PLAY_SESSIONS} AND start_date = day) >= ?
+       SELECT ${stepStartDate} FROM steps
+       WHERE ${stepDayCount} = (SELECT count(*) FROM (
+         SELECT start_date
+         ${FROM_COUNTED_PLAY_SESSIONS} AND start_date >= ${stepStartDate} AND start_date < day
+         GROUP BY start_date HAVING round(sum(active_sec) / 60.0) >= ?))
      )
-     SELECT max(day_count) AS dayCount FROM streak`,
+     SELECT count(*) - 1 AS stepCount FROM steps`,
     [date, userId, pet.id, pet.dailyGoalMin],
   );
-  return row?.dayCount ?? 0;
+  return row?.stepCount ?? 0;
 }
