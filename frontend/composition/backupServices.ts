@@ -1,18 +1,22 @@
 import type { UserScope } from './userScope';
 
-import { checkBackupSize, parseBackup, serializeBackup } from '@/lib/backupFile';
+import {
+  BackupError,
+  checkBackupSize,
+  parseBackup,
+  serializeBackup,
+  type RestoreCounts,
+} from '@/lib/backupFile';
 import { toLocalDate } from '@/lib/dates';
 import { formatPlayHistoryCsv } from '@/lib/playHistoryCsv';
 import { createBackup, readRecords } from '@/services/backup/exportRecords';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 
-export type RestoreResult = 'cancelled' | 'restored' | 'unchanged';
-
 export interface BackupServices {
   shareBackup(): Promise<void>;
   sharePlayHistoryCsv(): Promise<void>;
-  /** Lets the user pick a file. Rejects with a `BackupError` if the file is refused. */
-  pickAndRestoreBackup(): Promise<RestoreResult>;
+  /** Resolves to null if the user picks no file. Rejects with a `BackupError` if the file is refused. */
+  pickAndRestoreBackup(): Promise<RestoreCounts | null>;
 }
 
 export function createBackupServices({ userId, database, adapters }: UserScope): BackupServices {
@@ -35,10 +39,12 @@ export function createBackupServices({ userId, database, adapters }: UserScope):
 
     async pickAndRestoreBackup() {
       const document = await adapters.pickDocument();
-      if (!document) return 'cancelled';
+      if (!document) return null;
       checkBackupSize(document.sizeBytes);
-      const backup = parseBackup(await document.readText());
-      return (await restoreBackup(backup, { userId, database, files })) ? 'restored' : 'unchanged';
+      const text = await document.readText().catch((cause: unknown) => {
+        throw new BackupError('notBackup', { cause });
+      });
+      return restoreBackup(parseBackup(text), { userId, database, files });
     },
   };
 }

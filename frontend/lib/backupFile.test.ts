@@ -39,6 +39,16 @@ it.each([
   expect(() => parseBackup(serializeBackup(buildBackup(overrides)))).toThrow('damaged');
 });
 
+it.each(['pets', 'robots', 'playSessions', 'diaryEntries'])(
+  'rejects a duplicate id in %s',
+  (key) => {
+    const backup = buildBackup();
+    backup[key].push(backup[key][0]);
+
+    expect(() => parseBackup(serializeBackup(backup))).toThrow('damaged');
+  },
+);
+
 it('accepts a size of exactly 50 MB', () => {
   expect(() => checkBackupSize(50_000_000)).not.toThrow();
 });

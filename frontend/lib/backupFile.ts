@@ -97,6 +97,11 @@ const backupSchema = z.object({
 
 export type Backup = z.infer<typeof backupSchema>;
 
+export type PlayHistory = Pick<Backup, 'robots' | 'playSessions' | 'diaryEntries'>;
+
+/** The number of records of each kind that a restore added or updated. */
+export type RestoreCounts = Record<keyof Backup, number>;
+
 const headerSchema = z.object({ format: z.literal(FORMAT), version: z.number().int().positive() });
 
 export function serializeBackup(backup: Backup): string {
@@ -116,7 +121,8 @@ export function parseBackup(text: string): Backup {
 
   const result = backupSchema.safeParse(json);
   if (!result.success) throw new BackupError('damaged', { cause: result.error });
-  if (!hasValidReferences(result.data)) throw new BackupError('damaged');
+  if (!hasUniqueIds(result.data) || !hasValidReferences(result.data))
+    throw new BackupError('damaged');
   return result.data;
 }
 
@@ -127,6 +133,12 @@ function parseJson(text: string): unknown {
   } catch (cause) {
     throw new BackupError(text.includes(`"${FORMAT}"`) ? 'damaged' : 'notBackup', { cause });
   }
+}
+
+function hasUniqueIds({ pets, robots, playSessions, diaryEntries }: Backup): boolean {
+  return [pets, robots, playSessions, diaryEntries].every(
+    (records) => collectIds(records).size === records.length,
+  );
 }
 
 function hasValidReferences(backup: Backup): boolean {

@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import Papa from 'papaparse';
 
-import type { Backup } from './backupFile';
-import type { InterruptionReason } from './models';
+import type { PlayHistory } from './backupFile';
+import type { InterruptionReason, Pet } from './models';
 
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -33,17 +33,13 @@ const OUTCOMES: Record<InterruptionReason, string> = {
   notFound: 'cut short: no robot record',
 };
 
-type PlayHistory = Pick<Backup, 'robots' | 'playSessions' | 'diaryEntries'> & {
-  pets: { id: string; name: string }[];
-};
-
 /** Returns one row for each play session. All numbers are integers, which read the same in every locale. */
 export function formatPlayHistoryCsv({
   pets,
   robots,
   playSessions,
   diaryEntries,
-}: PlayHistory): string {
+}: PlayHistory & { pets: Pick<Pet, 'id' | 'name'>[] }): string {
   const petNames = new Map(pets.map((pet) => [pet.id, pet.name]));
   const robotNames = new Map(robots.map((robot) => [robot.id, robot.nickname]));
   const entries = new Map(diaryEntries.map((entry) => [entry.playSessionId, entry]));

@@ -1,9 +1,11 @@
 import { loadSampleHistory } from '@dev/sampleHistory';
+import { buildBackup } from '@dev/testing/backup';
 import { launchApp, pressButton, pressTab } from '@dev/testing/renderApp';
 import { createSignedInPhone } from '@dev/testing/testPhone';
 import { screen } from '@testing-library/react-native';
 
 import { createHistoryServices } from '@/composition/historyServices';
+import { serializeBackup } from '@/lib/backupFile';
 import { toLocalDate } from '@/lib/dates';
 
 async function openBackupScreen(phone) {
@@ -61,6 +63,30 @@ describe('Backup screen', () => {
     await pressButton('Restore a backup');
 
     expect(screen.getByText(/isn’t a Pouncer backup/)).toBeOnTheScreen();
+  });
+
+  it('names the cause for a file that is not text', async () => {
+    offerDocument(phone, '').readText.mockRejectedValue(new Error('unknown text encoding'));
+    await pressButton('Restore a backup');
+
+    expect(screen.getByText(/isn’t a Pouncer backup/)).toBeOnTheScreen();
+  });
+
+  it('says what a restore added', async () => {
+    offerDocument(phone, serializeBackup({ ...buildBackup(), photoPetLinks: [] }));
+    await pressButton('Restore a backup');
+
+    expect(
+      screen.getByText('Restored 1 pet, 1 robot, 1 play session, 1 diary page.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that a second restore added nothing', async () => {
+    offerDocument(phone, serializeBackup(buildBackup()));
+    await pressButton('Restore a backup');
+    await pressButton('Restore a backup');
+
+    expect(screen.getByText(/already has everything/)).toBeOnTheScreen();
   });
 
   it('refuses a file over 50 MB without reading it', async () => {

@@ -1,16 +1,20 @@
 import { MemoryFiles } from '@dev/standIns/memoryFiles';
 import { buildBackup } from '@dev/testing/backup';
+import { buildPhoto } from '@dev/testing/photoHarness';
 import { createTestDatabase, OTHER_USER_ID, USER_ID } from '@dev/testing/testDatabase';
 
 import { createBackup, readRecords } from './exportRecords';
 import { restoreBackup } from './restoreBackup';
 
+import { insertPhoto } from '@/services/database/photoRepository';
 import { createRobotRepository } from '@/services/database/robotRepository';
 
 const PROVISIONAL_BACKUP = buildBackup({
   playSession: { activeSec: 60, interactions: 2, interruptionReason: 'linkLost' },
   entry: { text: 'Cut short', mood: 'calm' },
 });
+
+const NO_CHANGES = { pets: 0, robots: 0, playSessions: 0, diaryEntries: 0, photoPetLinks: 0 };
 
 let database;
 let files;
@@ -33,7 +37,20 @@ it('restores every field on an empty phone', async () => {
 it('reports no change on the second restore', async () => {
   await restore(buildBackup());
 
-  expect(await restore(buildBackup())).toBe(false);
+  expect(await restore(buildBackup())).toEqual(NO_CHANGES);
+});
+
+it('counts a photo link that is the only change', async () => {
+  await restore({ ...buildBackup(), photoPetLinks: [] });
+
+  expect(await restore(buildBackup())).toEqual({ ...NO_CHANGES, photoPetLinks: 1 });
+});
+
+it('counts no link for a photo that has its pet', async () => {
+  await database.write([], (sql) => insertPhoto(sql, USER_ID, buildPhoto({ id: 'photo-1' })));
+  await restore(buildBackup());
+
+  expect(await restore(buildBackup())).toEqual(NO_CHANGES);
 });
 
 it('keeps the stored files on the second restore', async () => {

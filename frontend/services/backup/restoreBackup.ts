@@ -1,6 +1,6 @@
 import { toByteArray } from 'base64-js';
 
-import { BackupError, type Backup } from '@/lib/backupFile';
+import { BackupError, type Backup, type RestoreCounts } from '@/lib/backupFile';
 import type { FileStorage, SqlConnection } from '@/services/adapters/types';
 import { hasRecordsOfOtherUser, mergePlayHistory } from '@/services/database/backupRepository';
 import type { Database, TableName } from '@/services/database/database';
@@ -22,20 +22,21 @@ interface PhotoPaths {
   replaced: (string | null)[];
 }
 
-/** Merges `backup` in one transaction. Resolves to false if the phone had all of it already. */
-export async function restoreBackup(backup: Backup, target: Target): Promise<boolean> {
+/** Merges `backup` in one transaction. */
+export async function restoreBackup(backup: Backup, target: Target): Promise<RestoreCounts> {
   const { userId, database, files } = target;
   const photoPaths: PhotoPaths = { added: [], replaced: [] };
   try {
-    const changeCount = await database.write(CHANGED_TABLES, async (sql) => {
+    const counts = await database.write(CHANGED_TABLES, async (sql) => {
       if (await hasRecordsOfOtherUser(sql, userId, backup)) throw new BackupError('otherAccount');
-      const petCount = await mergePets(sql, backup.pets, target, photoPaths);
-      const historyCount = await mergePlayHistory(sql, userId, backup);
-      await restorePhotoPetLinks(sql, userId, backup.photoPetLinks);
-      return petCount + historyCount;
+      return {
+        pets: await mergePets(sql, backup.pets, target, photoPaths),
+        ...(await mergePlayHistory(sql, userId, backup)),
+        photoPetLinks: await restorePhotoPetLinks(sql, userId, backup.photoPetLinks),
+      };
     });
     photoPaths.replaced.forEach((path) => deletePetPhoto(files, path));
-    return changeCount > 0;
+    return counts;
   } catch (error) {
     photoPaths.added.forEach((path) => deletePetPhoto(files, path));
     throw error;

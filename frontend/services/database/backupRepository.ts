@@ -1,9 +1,7 @@
 import { IS_FINISHED } from './playSessionConditions';
 
-import type { Backup } from '@/lib/backupFile';
+import type { Backup, PlayHistory, RestoreCounts } from '@/lib/backupFile';
 import type { SqlConnection } from '@/services/adapters/types';
-
-type PlayHistory = Pick<Backup, 'robots' | 'playSessions' | 'diaryEntries'>;
 
 /** Returns the user's robots and finished play sessions, oldest first, with their entries. */
 export async function selectPlayHistory(sql: SqlConnection, userId: string): Promise<PlayHistory> {
@@ -54,20 +52,21 @@ export async function hasRecordsOfOtherUser(
 }
 
 /**
- * Merges `history` into the user's records, and returns the number of rows that changed. Each
+ * Merges `history` into the user's records, and returns the numbers of changed rows. Each
  * table takes one statement over a JSON array, since a statement for each row is slow on a phone.
  */
 export async function mergePlayHistory(
   sql: SqlConnection,
   userId: string,
   history: PlayHistory,
-): Promise<number> {
-  const robotCount = await mergeRobots(sql, userId, history.robots);
-  // The entries go first: whether one is replaced depends on its stored play session.
-  const updatedEntryCount = await replaceProvisionalEntries(sql, history);
-  const playSessionCount = await mergePlaySessions(sql, userId, history);
-  const entryCount = await mergeEntries(sql, history.diaryEntries);
-  return robotCount + updatedEntryCount + playSessionCount + entryCount;
+): Promise<Pick<RestoreCounts, keyof PlayHistory>> {
+  // This goes first: whether an entry is replaced depends on its stored play session.
+  await replaceProvisionalEntries(sql, history);
+  return {
+    robots: await mergeRobots(sql, userId, history.robots),
+    playSessions: await mergePlaySessions(sql, userId, history),
+    diaryEntries: await mergeEntries(sql, history.diaryEntries),
+  };
 }
 
 /** A restored robot is unpaired: the phone has no bond with it, and its device id differs per phone. */
@@ -91,7 +90,7 @@ async function mergeRobots(
 async function replaceProvisionalEntries(
   sql: SqlConnection,
   { playSessions, diaryEntries }: PlayHistory,
-): Promise<number> {
+): Promise<void> {
   const resolvedIds = new Set(
     playSessions
       .filter(({ interruptionReason }) => interruptionReason !== 'linkLost')
@@ -100,14 +99,13 @@ async function replaceProvisionalEntries(
   const resolvedEntries = diaryEntries.filter(({ playSessionId }) =>
     resolvedIds.has(playSessionId),
   );
-  const { changes } = await sql.runAsync(
+  await sql.runAsync(
     `UPDATE diary_entries SET text = value ->> 'text', mood = value ->> 'mood'
      FROM json_each(?)
      WHERE play_session_id = value ->> 'playSessionId'
        AND play_session_id IN (SELECT id FROM play_sessions WHERE interruption_reason = 'linkLost')`,
     [JSON.stringify(resolvedEntries)],
   );
-  return changes;
 }
 
 /** A stored play session changes only if it is provisional and the backup has its final numbers. */

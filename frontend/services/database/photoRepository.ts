@@ -140,20 +140,21 @@ export function selectPhotoPetLinks(sql: SqlConnection, userId: string): Promise
 
 /**
  * Links each photo that has no pet, now or when it syncs. Restore the pets first: a link to an
- * unknown pet is skipped.
+ * unknown pet is skipped. Returns the number of new links.
  */
 export async function restorePhotoPetLinks(
   sql: SqlConnection,
   userId: string,
   links: PhotoPetLink[],
-): Promise<void> {
-  for (const { photoId, petId } of links) {
-    await sql.runAsync(
-      `INSERT OR IGNORE INTO pending_photo_pet_links (user_id, photo_id, pet_id)
-       SELECT user_id, ?, id FROM pets WHERE id = ? AND user_id = ?`,
-      [photoId, petId, userId],
-    );
-  }
+): Promise<number> {
+  const { changes } = await sql.runAsync(
+    `INSERT OR IGNORE INTO pending_photo_pet_links (user_id, photo_id, pet_id)
+     SELECT pets.user_id, value ->> 'photoId', pets.id
+     FROM json_each(?) JOIN pets ON pets.id = value ->> 'petId'
+     LEFT JOIN photos ON photos.user_id = pets.user_id AND photos.id = value ->> 'photoId'
+     WHERE pets.user_id = ? AND photos.pet_id IS NULL`,
+    [JSON.stringify(links), userId],
+  );
   await sql.runAsync(
     `UPDATE photos SET pet_id = link.pet_id FROM pending_photo_pet_links AS link
      WHERE link.user_id = ? AND photos.user_id = link.user_id AND photos.id = link.photo_id
@@ -165,4 +166,5 @@ export async function restorePhotoPetLinks(
        AND EXISTS (SELECT 1 FROM photos WHERE user_id = link.user_id AND id = link.photo_id)`,
     [userId],
   );
+  return changes;
 }
