@@ -12,7 +12,7 @@ import {
 import { buildPet } from '@dev/testing/testDatabase';
 import { createSignedInPhone } from '@dev/testing/testPhone';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createPetRepository } from '@/services/database/petRepository';
@@ -21,14 +21,15 @@ let phone;
 
 const listPets = () => createPetRepository(phone.database, phone.userId).listPets();
 
-async function pickBirthDate(date) {
+/** Opens the date picker, and picks the result of `getDate` for the picker's initial value. */
+async function pickBirthDate(getDate) {
   await pressButton(/Birth date/);
-  if (Platform.OS === 'android') {
-    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
-  } else {
-    fireEvent(screen.UNSAFE_getByProps({ display: 'spinner' }), 'valueChange', {}, date);
-    await pressButton('Done');
-  }
+  const isAndroid = Platform.OS === 'android';
+  const { value, onValueChange } = isAndroid
+    ? DateTimePickerAndroid.open.mock.lastCall[0]
+    : screen.UNSAFE_getByProps({ display: 'spinner' }).props;
+  act(() => onValueChange({}, getDate(value)));
+  if (!isAndroid) await pressButton('Done');
 }
 
 async function deleteMochi() {
@@ -53,10 +54,19 @@ describe('Pet setup', () => {
 
   it('stores the local day of the picked birth date', async () => {
     await enterText('Name', 'Mochi');
-    await pickBirthDate(new Date(2023, 2, 4, 23, 59));
+    await pickBirthDate(() => new Date(2023, 2, 4, 23, 59));
     await pressButton('Save');
 
     expect(await listPets()).toMatchObject([{ birthDate: '2023-03-04' }]);
+  });
+
+  it('keeps the birth date when the picker’s UTC offset differs by an hour', async () => {
+    await enterText('Name', 'Mochi');
+    await pickBirthDate(() => new Date(2015, 2, 4, 12));
+    await pickBirthDate((value) => new Date(value.getTime() - 3_600_000));
+    await pressButton('Save');
+
+    expect(await listPets()).toMatchObject([{ birthDate: '2015-03-04' }]);
   });
 
   it('shows an error for a missing name', async () => {

@@ -4,6 +4,7 @@ import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 
+import { DialogHost } from './DialogHost';
 import { SnackbarProvider } from './SnackbarProvider';
 
 import { createColors } from '@/constants/colors';
@@ -38,7 +39,9 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
     <ThemeContext value={theme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <PaperProvider theme={paperTheme}>
-        <SnackbarProvider>{children}</SnackbarProvider>
+        <SnackbarProvider>
+          <DialogHost>{children}</DialogHost>
+        </SnackbarProvider>
       </PaperProvider>
     </ThemeContext>
   );
