@@ -10,11 +10,14 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import type { Pet } from '@/lib/models';
 import { formatCount } from '@/lib/quantities';
 import { getChangePct, STATS_RANGES, type Stats } from '@/lib/stats';
 import { formatPeriod } from '@/lib/statsChart';
+
+/** Keeps a four-digit total and its unit on one line. */
+const TOTAL_MAX_FONT_SCALE = 1.3;
 
 export function MinutesCard({ pet, stats }: { pet: Pet; stats: Stats }): ReactElement {
   const { range, period, totalMin, previousTotalMin, playSessionCount } = stats;
@@ -27,9 +30,15 @@ export function MinutesCard({ pet, stats }: { pet: Pet; stats: Stats }): ReactEl
         {formatPeriod(period)}
       </Text>
       <View style={styles.row}>
-        <Text variant="display" isTabular>
+        <Text variant="display" isTabular maxFontSizeMultiplier={TOTAL_MAX_FONT_SCALE}>
           {totalMin.toLocaleString()}
-          <Text variant="bodyStrong"> min of play</Text>
+          <Text
+            variant="bodyStrong"
+            maxFontSizeMultiplier={TOTAL_MAX_FONT_SCALE}
+            style={styles.unit}
+          >
+            {' min of play'}
+          </Text>
         </Text>
         {changePct !== null && <ChangeChip changePct={changePct} />}
       </View>
@@ -75,5 +84,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  // Android applies a nested text's line height to the whole line, which would clip the total.
+  unit: { lineHeight: TYPOGRAPHY.display.lineHeight },
   empty: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
 });
