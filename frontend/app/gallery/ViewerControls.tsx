@@ -139,7 +139,13 @@ const styles = StyleSheet.create({
   footer: { bottom: 0, paddingTop: SPACING.md, gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { flex: 1, alignItems: 'center', marginRight: MIN_TOUCH_SIZE + SPACING.xs },
-  subtitle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  subtitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.xs,
+  },
   arrow: {
     position: 'absolute',
     top: '50%',
