@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useMemo, useReducer, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,6 +27,7 @@ interface Props {
 /** The full-size view. It is dark in both themes, and its dialogs follow the app's theme. */
 export function PhotoViewer({ photos, initialPhotoId, onEndReached }: Props): ReactElement | null {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const darkTheme = useDarkTheme();
   const { index, pagerKey, trackIndex, jumpToIndex } = useViewerPosition(photos, initialPhotoId);
   const [areControlsVisible, toggleControls] = useReducer((isVisible) => !isVisible, true);
@@ -49,7 +50,7 @@ export function PhotoViewer({ photos, initialPhotoId, onEndReached }: Props): Re
 
   return (
     <View style={styles.screen}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <ThemeContext value={darkTheme}>
         <PhotoPager
           key={pagerKey}
