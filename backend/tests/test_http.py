@@ -69,6 +69,14 @@ async def test_endless_chunked_body_returns_413(client):
     assert get_error(response) == (413, "payload_too_large")
 
 
+async def test_token_response_is_not_stored_in_http_caches(signup_response):
+    assert signup_response.headers["Cache-Control"] == "private, no-store"
+
+
+async def test_error_response_is_not_stored_in_http_caches(client):
+    assert (await client.get("/unknown")).headers["Cache-Control"] == "private, no-store"
+
+
 async def test_cors_allows_no_origin_by_default(client):
     assert "Access-Control-Allow-Origin" not in (await send_preflight(client)).headers
 

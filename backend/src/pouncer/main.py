@@ -11,6 +11,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from pouncer import health
 from pouncer.accounts.router import router as accounts_router
 from pouncer.auth.router import router as auth_router
+from pouncer.cache_control import NoStoreMiddleware
 from pouncer.config import Settings, load_settings
 from pouncer.error_handlers import BodyLimitErrorMiddleware, add_error_handlers
 from pouncer.errors import ErrorCode, describe_errors
@@ -58,6 +59,7 @@ def create_configured_app(settings: Settings) -> FastAPI:
     # The last middleware added is the outermost.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

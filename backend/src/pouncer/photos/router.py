@@ -17,8 +17,7 @@ from pouncer.resources import ResourcesDep
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
-# The app cannot clear the phone's HTTP cache, so a cached photo would outlive its deletion.
-IMAGE_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
+IMAGE_HEADERS = {"X-Content-Type-Options": "nosniff"}
 
 router = APIRouter(
     prefix="/photos",
