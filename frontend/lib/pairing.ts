@@ -41,3 +41,10 @@ export function getSignalStrength(rssi: number | null): SignalStrength {
   if (rssi === null || rssi < FAIR_SIGNAL_DBM) return 'weak';
   return rssi < STRONG_SIGNAL_DBM ? 'fair' : 'strong';
 }
+
+/** Returns whether the list of nearby robots shows both values in the same way. */
+export function hasSameListing(first: NearbyRobot, second: NearbyRobot): boolean {
+  return (
+    first.name === second.name && getSignalStrength(first.rssi) === getSignalStrength(second.rssi)
+  );
+}

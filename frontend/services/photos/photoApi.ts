@@ -1,8 +1,8 @@
 import { PHOTO_TRANSFER_TIMEOUT_MS, THUMBNAIL_TIMEOUT_MS } from '@/constants/photos';
 import type { Photo } from '@/lib/models';
 import type { PhotoVariant } from '@/lib/photos';
+import { rejectOnAbort, subscribeToAbort } from '@/services/abortSignal';
 import { sendRequest, type ApiClient, type ApiSchemas } from '@/services/api/client';
-import { rejectOnAbort, subscribeToAbort } from '@/services/robot/waiting';
 
 /** Each method rejects with an `ApiError`. */
 export interface PhotoApi {

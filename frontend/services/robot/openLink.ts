@@ -7,10 +7,11 @@ import {
 } from './protocol/codec';
 import { CHARACTERISTICS } from './protocol/gatt';
 import { RobotLink } from './robotLink';
-import { rejectOnAbort, subscribeToAbort, waitForValue } from './waiting';
+import { waitForValue } from './waiting';
 
 import { CONNECT_TIMEOUT_MS, FIRST_TELEMETRY_TIMEOUT_MS } from '@/constants/robot';
 import type { RobotIdentity, Telemetry } from '@/lib/robot';
+import { rejectOnAbort, subscribeToAbort } from '@/services/abortSignal';
 import type { BluetoothAdapter, BluetoothConnection } from '@/services/adapters/bluetoothTypes';
 import { Emitter } from '@/services/emitter';
 import { logError } from '@/services/logger';

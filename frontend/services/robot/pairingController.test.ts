@@ -119,6 +119,16 @@ describe.each(BLUETOOTH_ADAPTERS)('pairing over the %s adapter', (_name, createA
     expect(radio.activeScanCount).toBe(0);
   });
 
+  it.each([-55, null])('publishes nothing when the rssi changes from -52 to %s', async (rssi) => {
+    await startPairing();
+    const expectedState = app.pairingState;
+
+    robot.update({ rssi });
+    await advanceTime(1000);
+
+    expect(app.pairingState).toBe(expectedState);
+  });
+
   it('reports that nothing was found', async () => {
     robot.update({ isPoweredOn: false });
     await startPairing();

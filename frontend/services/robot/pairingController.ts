@@ -1,10 +1,11 @@
 import { openLink } from './openLink';
 import { RobotLink } from './robotLink';
 import type { RobotScanner } from './robotScanner';
-import { subscribeToAbort, waitForDelay, waitForValue } from './waiting';
+import { waitForDelay, waitForValue } from './waiting';
 
 import { PAIRING_SCAN_DURATION_MS } from '@/constants/robot';
-import type { NearbyRobot, PairingState } from '@/lib/pairing';
+import { hasSameListing, type NearbyRobot, type PairingState } from '@/lib/pairing';
+import { subscribeToAbort } from '@/services/abortSignal';
 import type {
   Advertisement,
   BluetoothAdapter,
@@ -142,8 +143,13 @@ export class PairingController implements Pairing {
     const robotsById = new Map<string, NearbyRobot>();
     const onAdvertisement = ({ deviceId, name, rssi }: Advertisement) => {
       const previous = robotsById.get(deviceId);
-      const robot = { deviceId, name: name ?? previous?.name ?? UNNAMED_ROBOT, rssi };
-      if (previous?.name === robot.name && previous.rssi === rssi) return;
+      const robot = {
+        deviceId,
+        name: name ?? previous?.name ?? UNNAMED_ROBOT,
+        rssi: rssi ?? previous?.rssi ?? null,
+      };
+      // A phone reports many advertisements a second, nearly each with another rssi.
+      if (previous && hasSameListing(previous, robot)) return;
       robotsById.set(deviceId, robot);
       this.publish({ status: 'scanning', robots: [...robotsById.values()], deadline }, signal);
     };

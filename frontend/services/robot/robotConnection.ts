@@ -2,7 +2,7 @@ import { openLink } from './openLink';
 import { getAdvertisedName } from './protocol/gatt';
 import { RobotLink } from './robotLink';
 import type { RobotScanner } from './robotScanner';
-import { subscribeToAbort, waitForDelay, waitForValue } from './waiting';
+import { waitForDelay, waitForValue } from './waiting';
 
 import {
   RECONNECT_INITIAL_DELAYS_MS,
@@ -10,6 +10,7 @@ import {
   RECONNECT_SCAN_DURATION_MS,
 } from '@/constants/robot';
 import type { ConnectionState, DisconnectReason, RobotIdentity } from '@/lib/robot';
+import { subscribeToAbort } from '@/services/abortSignal';
 import type { BluetoothAdapter, BluetoothState } from '@/services/adapters/bluetoothTypes';
 import type { Unsubscribe } from '@/services/adapters/types';
 import { runInBackground } from '@/services/logger';

@@ -8,11 +8,12 @@ import {
 } from './protocol/codec';
 import { CHARACTERISTICS } from './protocol/gatt';
 import { OPCODES } from './protocol/layouts';
-import { rejectOnAbort, subscribeToAbort, waitForValue } from './waiting';
+import { waitForValue } from './waiting';
 
 import { COMMAND_TIMEOUT_MS, TELEMETRY_TIMEOUT_MS, WRITE_TIMEOUT_MS } from '@/constants/robot';
 import type { Timestamp } from '@/lib/models';
 import type { RobotIdentity, RobotObservation, Telemetry } from '@/lib/robot';
+import { rejectOnAbort, subscribeToAbort } from '@/services/abortSignal';
 import type { BluetoothConnection, Characteristic } from '@/services/adapters/bluetoothTypes';
 import type { Emitter } from '@/services/emitter';
 import { logError, runInBackground } from '@/services/logger';
