@@ -38,8 +38,9 @@ export function DriveScreen(): ReactElement {
   const controller = useDriveController(isLocked);
 
   const permission = useCameraPermission(controller);
-  const { previewProps, hasMountError, takePhoto } = useCamera(showMessage);
-  const hasPreview = isFocused && permission.status === 'granted' && !hasMountError;
+  const { previewProps, hasMountError, isCapturing, takePhoto } = useCamera(showMessage);
+  const hasPreview =
+    (isFocused || isCapturing) && permission.status === 'granted' && !hasMountError;
 
   function handleShutterPress(): void {
     if (permission.status === 'granted') takePhoto();

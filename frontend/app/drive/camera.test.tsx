@@ -139,6 +139,33 @@ describe('preview', () => {
     expect(queryPreview()).toBeNull();
   });
 
+  it('stays mounted under Gallery until a capture has finished', async () => {
+    let finishCapture;
+    mockCamera.takePictureAsync.mockReturnValueOnce(
+      new Promise((resolve) => (finishCapture = resolve)),
+    );
+    await openDriveWith();
+    await pressShutter();
+
+    await pressButton('Gallery');
+    expect(queryPreview()).not.toBeNull();
+
+    finishCapture({ uri: 'file:///cache/Camera/1.jpg' });
+    await advanceTime();
+    expect(queryPreview()).toBeNull();
+  });
+
+  it('restarts a camera that failed to start on a shutter press', async () => {
+    silenceWarnings();
+    mockCamera.startup = 'error';
+    await openDriveWith();
+    mockCamera.startup = 'ready';
+
+    await pressShutter();
+
+    expect(queryPreview()).not.toBeNull();
+  });
+
   it('explains a camera that fails to start', async () => {
     silenceWarnings();
     mockCamera.startup = 'error';

@@ -12,7 +12,12 @@ const JPEG_QUALITY = 0.85;
 interface Camera {
   previewProps: CameraViewProps & { ref: Ref<CameraView> };
   hasMountError: boolean;
-  /** Captures and saves a photo, and reports the result. Ignored during another capture. */
+  /** Unmounting the preview now would lose the photo. */
+  isCapturing: boolean;
+  /**
+   * Captures and saves a photo, and reports the result. It is ignored during another capture, and
+   * restarts the camera after a mount error.
+   */
   takePhoto: () => void;
 }
 
@@ -20,7 +25,9 @@ export function useCamera(showMessage: ShowStatusMessage): Camera {
   const { photos } = useUserServices();
   const [pet] = useSelectedPet();
   const [hasMountError, setHasMountError] = useState(false);
+  const [isCapturing, setIsCapturing] = useState(false);
   const cameraView = useRef<CameraView | null>(null);
+  // A ref, because a second press can arrive before the next render.
   const captureState = useRef<'starting' | 'ready' | 'capturing'>('starting');
 
   const attachCameraView = useCallback((view: CameraView | null) => {
@@ -30,10 +37,12 @@ export function useCamera(showMessage: ShowStatusMessage): Camera {
 
   function finishCapture(): void {
     if (captureState.current === 'capturing') captureState.current = 'ready';
+    setIsCapturing(false);
   }
 
   async function capturePhoto(view: CameraView): Promise<void> {
     captureState.current = 'capturing';
+    setIsCapturing(true);
     try {
       const { uri } = await view.takePictureAsync({ quality: JPEG_QUALITY }).finally(finishCapture);
       await savePhoto(uri);
@@ -55,7 +64,8 @@ export function useCamera(showMessage: ShowStatusMessage): Camera {
 
   function takePhoto(): void {
     if (hasMountError) {
-      showMessage('The camera isn’t available. Reopen Drive to try again.', 'warning');
+      setHasMountError(false);
+      showMessage('Restarting the camera…', 'warning');
     } else if (!cameraView.current || captureState.current === 'starting') {
       // On Android, a capture before `onCameraReady` never settles.
       showMessage('The camera is starting. Try again in a moment.', 'warning');
@@ -76,6 +86,7 @@ export function useCamera(showMessage: ShowStatusMessage): Camera {
       },
     },
     hasMountError,
+    isCapturing,
     takePhoto,
   };
 }
