@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LockCard } from './LockCard';
 import { StatusToast } from './StatusToast';
@@ -17,7 +17,7 @@ const CAMERA_NOTES = {
   off: { title: 'The camera is off', text: 'You can still drive.\nTap the shutter to turn it on.' },
   unavailable: {
     title: 'The camera isn’t available',
-    text: 'You can still drive.\nAnother app may be using it.',
+    text: 'You can still drive.\nTap the shutter to try again.',
   },
 };
 
@@ -27,21 +27,18 @@ interface Props {
   lock: DriveLock | null;
   cameraProblem: CameraProblem | null;
   message: StatusMessage | null;
-  /** Replaces the lock's card and the camera's note. */
+  /** Replaces the lock's card, the camera's note and the message. */
   prompt: ReactElement | null;
 }
 
 /** The area between the header and the controls. It is empty while nothing needs explaining. */
 export function DriveStage({ lock, cameraProblem, message, prompt }: Props): ReactElement {
   const [pet] = useSelectedPet();
-  const [isTall, setIsTall] = useState(false);
+  const [height, setHeight] = useState(0);
+  // Large text needs the picture's space, to keep the card's button in view.
+  const isTall = height / useWindowDimensions().fontScale >= MIN_HEIGHT_FOR_LARGE_ART;
   return (
-    <View
-      style={styles.stage}
-      onLayout={({ nativeEvent }) =>
-        setIsTall(nativeEvent.layout.height >= MIN_HEIGHT_FOR_LARGE_ART)
-      }
-    >
+    <View style={styles.stage} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {prompt}
         {!prompt && lock && <LockCard lock={lock} hasArt={isTall} />}
@@ -57,7 +54,7 @@ export function DriveStage({ lock, cameraProblem, message, prompt }: Props): Rea
           </>
         )}
       </ScrollView>
-      {message && <StatusToast {...message} />}
+      {message && !prompt && <StatusToast {...message} />}
     </View>
   );
 }

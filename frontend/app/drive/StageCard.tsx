@@ -37,7 +37,7 @@ export function StageCard({ art, title, text, actions = [] }: Props): ReactEleme
       >
         {title}
       </Text>
-      <Text variant="label" color="textMuted" isCentered>
+      <Text variant="label" color="textMuted" isCentered maxFontSizeMultiplier={1.5}>
         {text}
       </Text>
       {actions.length > 0 && (

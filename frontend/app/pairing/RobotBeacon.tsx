@@ -1,6 +1,7 @@
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
+  clamp,
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
@@ -13,6 +14,7 @@ import { TONES, type Tone } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
+const MIN_SIZE = 140;
 const MAX_SIZE = 260;
 const WINDOW_HEIGHT_FRACTION = 0.28;
 const DISC_SCALES = [1, 0.78, 0.56];
@@ -30,7 +32,9 @@ export interface RobotBeaconProps {
 export function RobotBeacon({ face, badge, isPulsing }: RobotBeaconProps): ReactElement {
   const { colors, scheme } = useTheme();
   const discColors = { backgroundColor: colors.accent, opacity: DISC_OPACITIES[scheme] };
-  const size = Math.min(MAX_SIZE, useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const { height, fontScale } = useWindowDimensions();
+  // The picture gives its space to large text.
+  const size = clamp((height * WINDOW_HEIGHT_FRACTION) / fontScale, MIN_SIZE, MAX_SIZE);
   return (
     <View aria-hidden style={[styles.beacon, { width: size, height: size }]}>
       {DISC_SCALES.map((scale) => (

@@ -22,13 +22,13 @@ import {
 } from '@/hooks/useRobot';
 
 const RING_HEIGHT_FRACTION = 0.29;
-/** A shorter window needs the space for the counters. */
+/** A shorter window, or large text, needs the space for the counters. */
 const SCENE_MIN_WINDOW_HEIGHT = 740;
 
 export function PlayRunningScreen({
   navigation,
 }: RootScreenProps<'PlayRunning'>): ReactElement | null {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const pet = usePet(useRunningPlayField('petId'));
   const plannedMin = useRunningPlayField('plannedMin');
   const endedEntryId = usePlayStore((snapshot) => snapshot.endedEntryId);
@@ -42,10 +42,11 @@ export function PlayRunningScreen({
   }, [isRunning, endedEntryId, navigation]);
   if (!isRunning) return null;
 
+  const hasScene = height / fontScale >= SCENE_MIN_WINDOW_HEIGHT;
   const hero = (
     <View style={styles.hero}>
       <CountdownRing size={height * RING_HEIGHT_FRACTION} plannedMin={plannedMin} />
-      {pet && height >= SCENE_MIN_WINDOW_HEIGHT && <PlayScene species={pet.species} size={96} />}
+      {pet && hasScene && <PlayScene species={pet.species} size={96} />}
     </View>
   );
   return (
