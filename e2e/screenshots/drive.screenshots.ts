@@ -70,9 +70,23 @@ test('drive locks and camera problems', async ({ page, captureScreen }) => {
   await captureState('Bluetooth is off', 'drive-bluetooth-off');
   await updateBluetooth(page, { state: 'unauthorized' });
   await captureState('Bluetooth is blocked', 'drive-bluetooth-blocked');
+  await updateBluetooth(page, { state: 'unsupported' });
+  await captureState('Can’t connect', 'drive-bluetooth-unsupported');
+  await updateRobot(page, { protocolVersion: 2 });
+  await updateBluetooth(page, { state: 'poweredOn' });
+  await captureState('Update needed', 'drive-update-app');
+  await updateRobot(page, { protocolVersion: 1 });
+  await updateBluetooth(page, { state: 'poweredOff' });
   await updateBluetooth(page, { state: 'poweredOn' });
 
   await openTab(page, 'Joystick');
+  await getButton(page, 'Close').click();
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('The camera is in use'));
+  });
+  await openDrive(page);
+  await captureState('The camera isn’t available', 'drive-camera-unavailable');
+
   await getButton(page, 'Close').click();
   await updateDevice(page, { cameraPermission: 'denied' });
   await openDrive(page);

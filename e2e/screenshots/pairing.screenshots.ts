@@ -42,6 +42,19 @@ test('scan and connection', async ({ page, captureScreen }) => {
   await expect(getText(page, 'No robot found')).toBeVisible();
   await captureScreen('pair-nothing-found');
 
+  await page.evaluate(() => {
+    const { bluetooth } = pouncerDev;
+    const { startScan } = bluetooth;
+    bluetooth.startScan = (_serviceUuid, listener) => {
+      bluetooth.startScan = startScan;
+      setTimeout(() => listener.onFailure('failed'));
+      return () => {};
+    };
+  });
+  await getButton(page, 'Scan again').click();
+  await expect(getText(page, 'The search didn’t work')).toBeVisible();
+  await captureScreen('pair-scan-failed');
+
   await updateRobot(page, { isPoweredOn: true });
   await getButton(page, 'Scan again').click();
   await expect(getButton(page, ROBOT_ROW)).toBeVisible();

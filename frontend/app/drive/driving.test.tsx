@@ -2,6 +2,7 @@ import { emitAppStateEvent, setAppState } from '@dev/testing/appState';
 import { getSpeedChanges, openDrive } from '@dev/testing/driveApp';
 import { FAR_AHEAD, FAR_RIGHT, holdControl, pressShutter } from '@dev/testing/driveGestures';
 import { createPairedPhone } from '@dev/testing/pairedPhone';
+import { updateBluetooth } from '@dev/testing/playActions';
 import {
   advanceTime,
   launchApp,
@@ -137,11 +138,25 @@ describe('locks', () => {
     ['Reconnecting…', { isInRange: false }],
     ['Battery below 5%', { batteryPct: 4 }],
     ['Robot problem', { hasFault: true }],
+    ['Update needed', { protocolVersion: 2 }],
   ])('disables the controls and shows "%s"', async (title, conditions) => {
     const phone = await openDrive();
 
     act(() => phone.robot.update(conditions));
     await advanceTime(3_000);
+
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Joystick' })).toBeDisabled();
+  });
+
+  it.each([
+    ['Bluetooth is off', { state: 'poweredOff' }],
+    ['Bluetooth is blocked', { state: 'unauthorized' }],
+    ['Can’t connect', { state: 'unsupported' }],
+  ])('disables the controls and shows "%s" for the phone', async (title, conditions) => {
+    const phone = await openDrive();
+
+    await updateBluetooth(phone, conditions);
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Joystick' })).toBeDisabled();

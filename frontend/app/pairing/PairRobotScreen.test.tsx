@@ -79,6 +79,19 @@ describe('scan', () => {
     expect(screen.getByRole('button', { name: ROBOT_ROW })).toBeOnTheScreen();
   });
 
+  it('offers another scan after a scan error', async () => {
+    jest.spyOn(phone.bluetooth, 'startScan').mockImplementationOnce((_serviceUuid, listener) => {
+      setTimeout(() => listener.onFailure('failed'));
+      return () => {};
+    });
+    await openPairRobot();
+    expect(screen.getByRole('heading', { name: 'The search didn’t work' })).toBeOnTheScreen();
+
+    await pressButton('Scan again');
+
+    expect(screen.getByRole('button', { name: ROBOT_ROW })).toBeOnTheScreen();
+  });
+
   it('counts down from 15 s', async () => {
     await openPairRobot();
     await advanceTime(6 * SECOND_MS);
@@ -155,6 +168,17 @@ describe('connection', () => {
 
     expect(screen.getByText('Use 20 characters or fewer')).toBeOnTheScreen();
     expect(screen.getByLabelText('Robot name')).toHaveDisplayValue('a'.repeat(21));
+  });
+
+  it('reports a failed save, and releases the robot', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    await phone.database.read((sql) => sql.execAsync('PRAGMA query_only = ON'));
+
+    await pressButton(ROBOT_ROW);
+
+    expect(screen.getByRole('heading', { name: 'Couldn’t save your robot' })).toBeOnTheScreen();
+    expect(phone.bluetooth.connections.size).toBe(0);
+    warn.mockRestore();
   });
 
   it('asks for an app update for an unknown protocol version', async () => {

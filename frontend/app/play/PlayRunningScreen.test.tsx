@@ -12,6 +12,13 @@ import {
 import { advanceTime, launchApp, pressButton, restartApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
+// The ring animates for most of each second, and fake timers would run each of those frames.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  withTiming: (targetValue) => targetValue,
+}));
+
 const TELEMETRY_INTERVAL_MS = 500;
 
 let phone;
