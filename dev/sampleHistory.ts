@@ -64,7 +64,6 @@ export async function insertFinishedPlay(
     lastTelemetryAt: endedAt,
     state: interruptionReason ? 'interrupted' : 'ended',
     interruptionReason,
-    isStopPending: false,
     ...fields,
   };
   const entryId = randomUUID();

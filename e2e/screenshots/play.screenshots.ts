@@ -28,7 +28,13 @@ test('play setup', async ({ page, captureScreen }) => {
     [...encodeCommand(command, 200)],
   );
   await captureScreen('play-setup-already-playing');
+  await updateRobot(page, { isInRange: false });
   await getButton(page, 'Stop').click();
+  await getButton(page, 'Back').click();
+  await expect(getText(page, 'Waiting to stop')).toBeVisible();
+  await captureScreen('play-home-unknown-stop-pending');
+  await getButton(page, 'Play mode').click();
+  await updateRobot(page, { isInRange: true });
   await expect(getButton(page, 'Start playing')).toBeEnabled();
 
   await updateRobot(page, { isDroppingCommands: true });

@@ -155,6 +155,6 @@ function setChangedFields<State extends object>(
   const changedEntries = Object.entries(fields).filter(
     ([name, value]) => !shallow(state[name as keyof State], value),
   );
-  if (changedEntries.length > 0)
-    store.setState(Object.fromEntries(changedEntries) as Partial<State>);
+  if (changedEntries.length === 0) return;
+  store.setState(Object.fromEntries(changedEntries) as Partial<State>);
 }

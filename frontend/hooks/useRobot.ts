@@ -60,10 +60,7 @@ export function useRemainingSec(): number {
 }
 
 export function useIsStopPending(): boolean {
-  return usePlayStore(({ play }) => {
-    if (play.status === 'running') return play.playSession.isStopPending;
-    return play.status === 'unknownPlay' && play.isStopPending;
-  });
+  return usePlayStore(({ isStopPending }) => isStopPending);
 }
 
 /** Returns a function that requests a stop, and reports a failure to save the request. */
@@ -72,21 +69,28 @@ export function useStopPlay(): () => void {
   const showSnackbar = useShowSnackbar();
   const stop = useMutation({
     mutationFn: () => robot.stopPlay(),
-    onError: () => showSnackbar('Couldn’t stop. Check your phone’s free space and try again.'),
+    onError: () =>
+      showSnackbar(
+        'Couldn’t save. Keep Pouncer open until the robot stops, and check your phone’s free space.',
+      ),
   });
   return () => stop.mutate();
 }
 
 /**
- * Returns the sentence for a confirmation whose action ends the running play, or undefined if none
- * is running. With `petId`, only that pet's play counts.
+ * Returns the sentence for a confirmation whose action ends a play, or undefined if none can be
+ * running. With `petId`, only that pet's play counts.
  */
 export function useActivePlayWarning(petId?: string): string | undefined {
-  const playingPetId = useRunningPlayField('petId');
+  const now = useNow(1000);
+  const playingPetId = usePlayStore(({ play, provisionalPlaySession: provisional }) => {
+    if (play.status === 'running') return play.playSession.petId;
+    return provisional && getRemainingSec(provisional, now) > 0 ? provisional.petId : undefined;
+  });
   const isConnected = useIsRobotConnected();
   const nickname = useRobotNickname();
   if (!playingPetId || (petId && petId !== playingPetId)) return undefined;
   return isConnected
     ? `${nickname} is playing right now and will be stopped first.`
-    : `${nickname} is playing but can’t be reached, so it may carry on until its time is up.`;
+    : `${nickname} can’t be reached, so it may keep playing until its time is up.`;
 }

@@ -75,7 +75,6 @@ export interface PlaySession extends PlayCounters {
   state: PlaySessionState;
   /** Non-null exactly when `state` is `interrupted`. */
   interruptionReason: InterruptionReason | null;
-  isStopPending: boolean;
 }
 
 export interface DiaryEntry {

@@ -9,15 +9,20 @@ export type PlayState =
   | { status: 'idle' }
   | { status: 'starting' }
   /**
-   * `playSession` has the live counters and `isStopPending`. The status lasts through the first
-   * 60 s of a lost link, and returns when the phone reconnects during the play.
+   * `playSession` has the live counters. The status lasts through the first 60 s of a lost link,
+   * and returns when the phone reconnects during the play.
    */
   | { status: 'running'; playSession: PlaySession }
-  /** The connected robot runs a play that has no record here, such as one from another phone. */
-  | { status: 'unknownPlay'; isStopPending: boolean };
+  /**
+   * The robot runs a play that has no record here, such as one from another phone. With no link,
+   * the status lasts only while the play's stop is pending.
+   */
+  | { status: 'unknownPlay' };
 
 export interface PlaySnapshot {
   play: PlayState;
+  /** The running, unknown or provisional play has a stop that the robot has not confirmed. */
+  isStopPending: boolean;
   /**
    * The diary entry of the play that has ended or been interrupted. It is set in the update in
    * which `play` leaves `running`, and cleared when a play starts or resumes. It stays null if
@@ -26,7 +31,7 @@ export interface PlaySnapshot {
   endedEntryId: string | null;
   /**
    * The paired robot's newest provisionally interrupted play session. The robot may still be
-   * playing it, and its stop may be pending.
+   * playing it.
    */
   provisionalPlaySession: PlaySession | null;
 }

@@ -24,7 +24,6 @@ export function createPlaySession(
     lastTelemetryAt: now,
     state: 'starting',
     interruptionReason: null,
-    isStopPending: false,
   };
 }
 
@@ -43,12 +42,7 @@ export function acknowledgeStart(playSession: PlaySession): PlaySession {
 }
 
 export function dropUnacknowledgedStart(playSession: PlaySession): PlaySession {
-  if (playSession.state !== 'starting') return playSession;
-  return { ...playSession, state: 'dropped', isStopPending: true };
-}
-
-export function requestStop(playSession: PlaySession): PlaySession {
-  return { ...playSession, isStopPending: true };
+  return playSession.state === 'starting' ? { ...playSession, state: 'dropped' } : playSession;
 }
 
 export function interruptProvisionally(playSession: PlaySession): PlaySession {
@@ -109,6 +103,5 @@ function finish(playSession: PlaySession, reason: InterruptionReason | null): Pl
     state: reason ? 'interrupted' : 'ended',
     interruptionReason: reason,
     endedAt: playSession.startedAt + playSession.elapsedSec * 1000,
-    isStopPending: reason === 'linkLost' && playSession.isStopPending,
   };
 }

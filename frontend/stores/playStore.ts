@@ -8,6 +8,7 @@ export type PlayStore = StoreApi<PlaySnapshot>;
 export function createPlayStore(): PlayStore {
   return createStore<PlaySnapshot>(() => ({
     play: { status: 'idle' },
+    isStopPending: false,
     endedEntryId: null,
     provisionalPlaySession: null,
   }));

@@ -7,7 +7,13 @@ import {
   updateBluetooth,
   updateRobot,
 } from '@dev/testing/playActions';
-import { advanceTime, launchApp, pressButton, pressControl } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  launchApp,
+  pressButton,
+  pressControl,
+  restartApp,
+} from '@dev/testing/renderApp';
 import { buildPet } from '@dev/testing/testDatabase';
 import { act, screen } from '@testing-library/react-native';
 
@@ -109,6 +115,26 @@ describe('blockers', () => {
 
       expect(getStartButton()).toBeEnabled();
       expect(await listPlaySessions(phone)).toEqual([]);
+    });
+
+    describe('after a stop that did not reach the robot', () => {
+      beforeEach(async () => {
+        await updateRobot(phone, { isInRange: false });
+        await pressButton('Stop');
+      });
+
+      it('shows the pending stop on Home after a restart', async () => {
+        await restartApp(phone);
+
+        expect(screen.getByText('Waiting to stop')).toBeOnTheScreen();
+      });
+
+      it('no longer shows it once the longest play would have ended', async () => {
+        jest.setSystemTime(Date.now() + 61 * MINUTE_MS);
+        await restartApp(phone);
+
+        expect(screen.queryByText('Waiting to stop')).not.toBeOnTheScreen();
+      });
     });
   });
 });

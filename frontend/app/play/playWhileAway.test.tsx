@@ -56,6 +56,13 @@ it('applies a stop from Home when the robot reconnects', async () => {
   expect(phone.robot.getSnapshot().summaries).toMatchObject([{ outcome: 'stopped' }]);
 });
 
+it('warns before unpairing that the robot may still be playing', async () => {
+  await pressButton(/Zippy/);
+  await pressButton('Unpair robot');
+
+  expect(screen.getByText(/Zippy can’t be reached, so it may keep playing/)).toBeOnTheScreen();
+});
+
 it('has one complete entry with the note on a return after 3 hours', async () => {
   await openDiaryEntry();
   await enterText('Your note', NOTE);

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { PLAY_DURATION_OPTIONS_MIN } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useNow } from '@/hooks/useNow';
@@ -18,6 +19,7 @@ import {
   usePlayStore,
   useRemainingSec,
   useRobotNickname,
+  useRobotStore,
   useRunningPlayField,
   useStopPlay,
 } from '@/hooks/useRobot';
@@ -26,12 +28,15 @@ import { formatTime } from '@/lib/dates';
 import type { PlaySession } from '@/lib/models';
 import { formatCount } from '@/lib/quantities';
 
+const MAX_PLAY_DURATION_MS = Math.max(...PLAY_DURATION_OPTIONS_MIN) * 60_000;
+
 /** Shows the play that the robot is running. Renders nothing while there is none. */
 export function ActivePlayCard(): ReactElement | null {
   const status = usePlayStatus();
   const provisionalPlaySession = usePlayStore((snapshot) => snapshot.provisionalPlaySession);
+  const isConnected = useIsRobotConnected();
   if (status === 'running') return <RunningPlayCard />;
-  if (status === 'unknownPlay') return <UnknownPlayCard />;
+  if (status === 'unknownPlay') return isConnected ? <UnknownPlayCard /> : <UnknownPlayStopCard />;
   return provisionalPlaySession && <ProvisionalPlayCard playSession={provisionalPlaySession} />;
 }
 
@@ -71,7 +76,8 @@ function RunningPlayRow(): ReactElement {
 
 /** Covers the time from the 60 s timeout to the planned end, in which the robot's state is unknown. */
 function ProvisionalPlayCard({ playSession }: { playSession: PlaySession }): ReactElement | null {
-  const { petId, startedAt, plannedMin, isStopPending } = playSession;
+  const { petId, startedAt, plannedMin } = playSession;
+  const isStopPending = useIsStopPending();
   const pet = usePet(petId);
   const nickname = useRobotNickname();
   const stopPlay = useStopPlay();
@@ -113,6 +119,22 @@ function UnknownPlayCard(): ReactElement {
         isBusy={isStopPending}
         onPress={stopPlay}
         style={styles.stopButton}
+      />
+    </Card>
+  );
+}
+
+/** Covers a stop with no link, until the longest play would have ended. */
+function UnknownPlayStopCard(): ReactElement | null {
+  const robot = useRobotStore((state) => state.robot);
+  const now = useNow(1000);
+  if (!robot || now - robot.lastSeenAt > MAX_PLAY_DURATION_MS) return null;
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<IconTile icon="hourglass" />}
+        label="Waiting to stop"
+        description={`${robot.nickname} stops once it reconnects, or when its time is up.`}
       />
     </Card>
   );

@@ -15,8 +15,9 @@ export function RobotNotice(): ReactElement | null {
   if (!problem) return null;
 
   function getLinkPurpose(): string {
+    if (!isPlaying) return `to reach ${nickname}.`;
     if (isStopPending) return `so that ${nickname} can be stopped.`;
-    return isPlaying ? `to follow along. ${nickname} keeps playing.` : `to reach ${nickname}.`;
+    return `to follow along. ${nickname} keeps playing.`;
   }
 
   const notices: Record<RobotProblem, NoticeProps> = {

@@ -124,7 +124,7 @@ async function mergePlaySessions(
     `INSERT INTO play_sessions (id, user_id, pet_id, robot_id, play_id, intensity, planned_min,
                                 started_at, start_date, ended_at, elapsed_sec, active_sec,
                                 interactions, distance_m, last_telemetry_at, state,
-                                interruption_reason, was_interrupted, is_stop_pending)
+                                interruption_reason, was_interrupted)
      SELECT value ->> 'id', $userId, value ->> 'petId',
             (SELECT id FROM robots WHERE user_id = $userId AND serial_number = value ->> 'serialNumber'),
             value ->> 'playId', value ->> 'intensity', value ->> 'plannedMin',
@@ -132,13 +132,13 @@ async function mergePlaySessions(
             value ->> 'elapsedSec', value ->> 'activeSec', value ->> 'interactions',
             value ->> 'distanceM', value ->> 'endedAt',
             iif(value ->> 'interruptionReason' IS NULL, 'ended', 'interrupted'),
-            value ->> 'interruptionReason', value ->> 'interruptionReason' IS NOT NULL, 0
+            value ->> 'interruptionReason', value ->> 'interruptionReason' IS NOT NULL
      FROM json_each($rows) WHERE TRUE
      ON CONFLICT (id) DO UPDATE SET
        ended_at = excluded.ended_at, elapsed_sec = excluded.elapsed_sec,
        active_sec = excluded.active_sec, interactions = excluded.interactions,
        distance_m = excluded.distance_m, state = excluded.state,
-       interruption_reason = excluded.interruption_reason, is_stop_pending = 0
+       interruption_reason = excluded.interruption_reason
      WHERE interruption_reason = 'linkLost' AND excluded.interruption_reason IS NOT 'linkLost'`,
     { $userId: userId, $rows: JSON.stringify(rows) },
   );

@@ -20,16 +20,18 @@ export interface PlaySessionRepository {
    */
   update(playSessionId: string, transition: PlayTransition): Promise<PlaySession | null>;
   findEntryId(playSessionId: string): Promise<string | null>;
+  /** Resolves to the `playId` that the robot must stop. */
+  findPendingStop(robotId: string): Promise<number | null>;
+  /** Invalidates no query. */
+  savePendingStop(robotId: string, playId: number | null): Promise<void>;
 }
-
-type PlaySessionRow = Omit<PlaySession, 'isStopPending'> & { isStopPending: number };
 
 const SELECT_PLAY_SESSIONS = `
   SELECT id, pet_id AS petId, robot_id AS robotId, play_id AS playId, intensity,
          planned_min AS plannedMin, started_at AS startedAt, start_date AS startDate,
          ended_at AS endedAt, elapsed_sec AS elapsedSec, active_sec AS activeSec, interactions,
          distance_m AS distanceM, last_telemetry_at AS lastTelemetryAt, state,
-         interruption_reason AS interruptionReason, is_stop_pending AS isStopPending
+         interruption_reason AS interruptionReason
   FROM play_sessions`;
 
 export function createPlaySessionRepository(
@@ -54,6 +56,20 @@ export function createPlaySessionRepository(
       );
       return row?.id ?? null;
     },
+    async findPendingStop(robotId) {
+      const row = await database.read((sql) =>
+        sql.getFirstAsync<{ playId: number | null }>(
+          'SELECT pending_stop_play_id AS playId FROM robots WHERE id = ?',
+          [robotId],
+        ),
+      );
+      return row?.playId ?? null;
+    },
+    async savePendingStop(robotId, playId) {
+      await database.write([], (sql) =>
+        sql.runAsync('UPDATE robots SET pending_stop_play_id = ? WHERE id = ?', [playId, robotId]),
+      );
+    },
   };
 }
 
@@ -66,8 +82,8 @@ export async function insertPlaySession(
     `INSERT INTO play_sessions (id, user_id, pet_id, robot_id, play_id, intensity, planned_min,
                                 started_at, start_date, ended_at, elapsed_sec, active_sec,
                                 interactions, distance_m, last_telemetry_at, state,
-                                interruption_reason, is_stop_pending)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+                                interruption_reason)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       playSession.id,
       userId,
@@ -86,25 +102,19 @@ export async function insertPlaySession(
       playSession.lastTelemetryAt,
       playSession.state,
       playSession.interruptionReason,
-      Number(playSession.isStopPending),
     ],
   );
 }
 
-function toPlaySession(row: PlaySessionRow): PlaySession {
-  return { ...row, isStopPending: row.isStopPending === 1 };
-}
-
-async function selectUnresolved(sql: SqlConnection, userId: string): Promise<PlaySession[]> {
+function selectUnresolved(sql: SqlConnection, userId: string): Promise<PlaySession[]> {
   // This query runs on each telemetry frame. The condition matches that of the partial index.
-  const rows = await sql.getAllAsync<PlaySessionRow>(
+  return sql.getAllAsync<PlaySession>(
     `${SELECT_PLAY_SESSIONS} INDEXED BY play_sessions_unresolved
      WHERE user_id = ?
        AND (state IN ('starting', 'running', 'dropped') OR interruption_reason = 'linkLost')
      ORDER BY started_at DESC`,
     [userId],
   );
-  return rows.map(toPlaySession);
 }
 
 async function applyTransition(
@@ -112,8 +122,9 @@ async function applyTransition(
   id: string,
   transition: PlayTransition,
 ): Promise<PlaySession | null> {
-  const row = await sql.getFirstAsync<PlaySessionRow>(`${SELECT_PLAY_SESSIONS} WHERE id = ?`, [id]);
-  const previous = row && toPlaySession(row);
+  const previous = await sql.getFirstAsync<PlaySession>(`${SELECT_PLAY_SESSIONS} WHERE id = ?`, [
+    id,
+  ]);
   if (!previous || isResolved(previous)) return previous;
 
   const next = transition(previous);
@@ -138,13 +149,13 @@ async function updateProgress(sql: SqlConnection, playSession: PlaySession): Pro
 }
 
 async function updateState(sql: SqlConnection, playSession: PlaySession): Promise<void> {
-  const { id, state, interruptionReason, endedAt, isStopPending } = playSession;
+  const { id, state, interruptionReason, endedAt } = playSession;
   await sql.runAsync(
     `UPDATE play_sessions
      SET was_interrupted = was_interrupted OR state = 'interrupted',
-         state = ?, interruption_reason = ?, ended_at = ?, is_stop_pending = ?
+         state = ?, interruption_reason = ?, ended_at = ?
      WHERE id = ?`,
-    [state, interruptionReason, endedAt, Number(isStopPending), id],
+    [state, interruptionReason, endedAt, id],
   );
 }
 

@@ -7,13 +7,15 @@ import type { PlaySessionRepository } from '@/services/database/playSessionRepos
 import { Emitter } from '@/services/emitter';
 
 /**
- * The user's unresolved play sessions. It reads them again after each change, because other parts
- * of the app delete, move and restore play sessions.
+ * The user's unresolved play sessions, and the paired robot's pending stop. It reads the play
+ * sessions again after each change, because other parts of the app delete, move and restore them.
  */
 export class PlaySessionTracker {
   private readonly changes = new Emitter();
   private readonly mutex = new Mutex();
   private playSessions: PlaySession[] = [];
+  private robotId: string | null = null;
+  private pendingStopPlayId: number | null = null;
   /** The play session that was last starting or running. */
   private activeId: string | null = null;
   private endedEntryId: string | null = null;
@@ -27,12 +29,41 @@ export class PlaySessionTracker {
     return this.playSessions;
   }
 
+  /** Returns those of the paired robot. */
+  listForRobot(): PlaySession[] {
+    return this.playSessions.filter(({ robotId }) => robotId === this.robotId);
+  }
+
   find(playSessionId: string): PlaySession | undefined {
     return this.playSessions.find(({ id }) => id === playSessionId);
   }
 
   getEndedEntryId(): string | null {
     return this.endedEntryId;
+  }
+
+  getRobotId(): string | null {
+    return this.robotId;
+  }
+
+  setRobotId(robotId: string | null): Promise<void> {
+    return this.runAndReload(async () => {
+      this.robotId = robotId;
+      this.pendingStopPlayId = robotId ? await this.repository.findPendingStop(robotId) : null;
+    });
+  }
+
+  /** Returns the `playId` of the stop that the robot has not confirmed. */
+  getPendingStop(): number | null {
+    return this.pendingStopPlayId;
+  }
+
+  /** The value applies even if the write rejects: a full disk must not keep the robot moving. */
+  setPendingStop(playId: number | null): Promise<void> {
+    this.pendingStopPlayId = playId;
+    return this.runAndReload(async () => {
+      if (this.robotId) await this.repository.savePendingStop(this.robotId, playId);
+    });
   }
 
   reload(): Promise<void> {
@@ -51,17 +82,17 @@ export class PlaySessionTracker {
     return this.runAndReload(() => this.repository.update(playSessionId, transition));
   }
 
-  recordTelemetry(robotId: string, telemetry: Telemetry): Promise<void> {
+  recordTelemetry(telemetry: Telemetry): Promise<void> {
     const receivedAt = Date.now();
     const transition = (current: PlaySession) => applyTelemetry(current, telemetry, receivedAt);
     return this.runAndReload(async () => {
-      const playSession = this.playSessions.find(
-        (candidate) => candidate.robotId === robotId && candidate.playId === telemetry.playId,
-      );
+      const playSession = this.listForRobot().find(({ playId }) => playId === telemetry.playId);
       if (!playSession || playSession.state === 'dropped') return;
-      if (playSession.state === 'running')
+      if (playSession.state === 'running') {
         await this.repository.saveProgress(transition(playSession));
-      else await this.repository.update(playSession.id, transition);
+      } else {
+        await this.repository.update(playSession.id, transition);
+      }
     });
   }
 

@@ -9,6 +9,8 @@ export const CREATE_PLAY_HISTORY = `
     last_battery_pct INTEGER NOT NULL,
     last_seen_at INTEGER NOT NULL,
     is_paired INTEGER NOT NULL,
+    -- On the robot, since the play may have no record: another phone's, or a deleted pet's.
+    pending_stop_play_id INTEGER,
     UNIQUE (user_id, serial_number)
   ) STRICT;
   CREATE UNIQUE INDEX robots_paired_per_user ON robots (user_id) WHERE is_paired;
@@ -32,7 +34,6 @@ export const CREATE_PLAY_HISTORY = `
     last_telemetry_at INTEGER NOT NULL,
     state TEXT NOT NULL,
     interruption_reason TEXT,
-    is_stop_pending INTEGER NOT NULL,
     -- Set on leaving the interrupted state. The entry then exists, unless the user deleted it.
     was_interrupted INTEGER NOT NULL DEFAULT 0
   ) STRICT;
