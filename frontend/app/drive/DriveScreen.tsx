@@ -18,6 +18,7 @@ import { PhotoBar } from './PhotoBar';
 import { Shutter } from './Shutter';
 import { useCamera } from './useCamera';
 import { useCameraPermission } from './useCameraPermission';
+import { useDeferredClose } from './useDeferredClose';
 import { useDriveController } from './useDriveController';
 import { useStatusMessage } from './useStatusMessage';
 
@@ -39,6 +40,7 @@ export function DriveScreen(): ReactElement {
 
   const permission = useCameraPermission(controller);
   const { previewProps, hasMountError, isCapturing, takePhoto } = useCamera(showMessage);
+  useDeferredClose(isCapturing);
   const hasPreview =
     (isFocused || isCapturing) && permission.status === 'granted' && !hasMountError;
 

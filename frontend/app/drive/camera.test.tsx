@@ -155,6 +155,33 @@ describe('preview', () => {
     expect(queryPreview()).toBeNull();
   });
 
+  it('stays mounted after Close until a capture has finished', async () => {
+    let finishCapture;
+    mockCamera.takePictureAsync.mockReturnValueOnce(
+      new Promise((resolve) => (finishCapture = resolve)),
+    );
+    await openDriveWith();
+    await pressShutter();
+
+    await pressButton('Close');
+    expect(queryPreview()).not.toBeNull();
+
+    finishCapture({ uri: 'file:///cache/Camera/1.jpg' });
+    await advanceTime();
+    expect(queryPreview()).toBeNull();
+  });
+
+  it('unmounts on a second Close during a capture that never settles', async () => {
+    mockCamera.takePictureAsync.mockReturnValueOnce(new Promise(() => {}));
+    await openDriveWith();
+    await pressShutter();
+
+    await pressButton('Close');
+    await pressButton('Close');
+
+    expect(queryPreview()).toBeNull();
+  });
+
   it('restarts a camera that failed to start on a shutter press', async () => {
     silenceWarnings();
     mockCamera.startup = 'error';
