@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
 import { useAppServices } from '@/contexts/ServicesContext';
 import { signInSchema, signUpSchema, type Credentials } from '@/lib/authForms';
+import { createFormResolver } from '@/lib/formResolver';
 
 export type CredentialsMode = 'signIn' | 'signUp';
 
@@ -31,7 +31,7 @@ export function CredentialsForm({ mode, fixedEmail, onForgotPassword }: Props): 
   const { auth } = useAppServices();
   const isSignUp = mode === 'signUp';
   const form = useForm<Credentials>({
-    resolver: zodResolver(isSignUp ? signUpSchema : signInSchema),
+    resolver: createFormResolver(isSignUp ? signUpSchema : signInSchema),
     defaultValues: { email: fixedEmail ?? '', password: '' },
   });
   const submitForm = createSubmitHandler(form, isSignUp ? auth.signUp : auth.signIn, {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -13,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { useAppServices } from '@/contexts/ServicesContext';
 import { useSignedInUserId } from '@/hooks/useAuth';
 import { resetRequestSchema } from '@/lib/authForms';
+import { createFormResolver } from '@/lib/formResolver';
 
 export function ForgotPasswordScreen({
   navigation,
@@ -20,7 +20,10 @@ export function ForgotPasswordScreen({
 }: AuthScreenProps<'ForgotPassword'>): ReactElement {
   const { auth } = useAppServices();
   const isAccountOpen = useSignedInUserId() !== null;
-  const form = useForm({ resolver: zodResolver(resetRequestSchema), defaultValues: route.params });
+  const form = useForm({
+    resolver: createFormResolver(resetRequestSchema),
+    defaultValues: route.params,
+  });
 
   async function requestCode({ email }: { email: string }): Promise<void> {
     await auth.requestPasswordReset(email);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -16,12 +15,13 @@ import { Text } from '@/components/ui/Text';
 import { FONTS, TYPOGRAPHY } from '@/constants/theme';
 import { useAppServices } from '@/contexts/ServicesContext';
 import { RESET_CODE_LENGTH, resetConfirmationSchema } from '@/lib/authForms';
+import { createFormResolver } from '@/lib/formResolver';
 
 export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>): ReactElement {
   const { email, isCodeJustSent } = route.params;
   const { auth } = useAppServices();
   const form = useForm({
-    resolver: zodResolver(resetConfirmationSchema),
+    resolver: createFormResolver(resetConfirmationSchema),
     defaultValues: { code: '', password: '' },
   });
   const submitForm = createSubmitHandler(

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { useUserServices } from '@/contexts/ServicesContext';
 import { useRobotNickname } from '@/hooks/useRobot';
+import { createFormResolver } from '@/lib/formResolver';
 import { robotNicknameSchema } from '@/lib/robotNickname';
 
 const formSchema = z.object({ nickname: robotNicknameSchema });
@@ -21,7 +21,7 @@ export interface NicknameForm {
 export function useNicknameForm(onSaved?: () => void): NicknameForm {
   const { robot } = useUserServices();
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { nickname: useRobotNickname() },
   });
   const save = useMutation({

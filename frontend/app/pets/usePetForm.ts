@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useUserServices } from '@/contexts/ServicesContext';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useSetting } from '@/hooks/useSetting';
+import { createFormResolver } from '@/lib/formResolver';
 import type { Pet } from '@/lib/models';
 import { petFormSchema, toPetFormInput, type PetDetails, type PetFormInput } from '@/lib/petForm';
 
@@ -23,7 +23,7 @@ export function usePetForm(existingPet?: Pet): PetFormState {
   const showSnackbar = useShowSnackbar();
   const [, selectPet] = useSetting('selectedPetId');
   const form = useForm({
-    resolver: zodResolver(petFormSchema),
+    resolver: createFormResolver(petFormSchema),
     defaultValues: toPetFormInput(existingPet),
   });
 
