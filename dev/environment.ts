@@ -14,7 +14,6 @@ import {
 import { createBrowserAdapters } from './standIns/browser/adapters';
 import { createDeviceStore, type DeviceState, type DeviceStore } from './standIns/device';
 
-
 const STORAGE_KEY = 'dev/environment';
 
 /** The adapters for the app, and the stand-ins behind them. */

@@ -1,7 +1,6 @@
 import type { Adapters, Permission, PermissionStatus } from '@/services/adapters/types';
 import { createStore, type StoreApi } from 'zustand';
 
-
 /** The phone's conditions, which a test or the control panel sets, and the effects that it observes. */
 export interface DeviceState {
   isOnline: boolean;

@@ -2,7 +2,6 @@ import { createRobotRepository } from '@/services/database/robotRepository';
 
 import { createSignedInPhone } from './testPhone';
 
-
 /** Stores the phone's simulated robot as paired with `userId`, and returns its record. */
 export function storePairedRobot(phone, userId) {
   const { serialNumber, deviceId, firmware, batteryPct } = phone.robot.getSnapshot();

@@ -1,4 +1,3 @@
-
 import { createAuthServices } from '@/composition/authServices';
 import { createPhotoServices } from '@/composition/photoServices';
 import { toLocalDate } from '@/lib/dates';

@@ -1,7 +1,6 @@
 import { App } from '@/app/App';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-
 const SETTLE_DURATION_MS = 50;
 
 // Screen tests run on fake timers, so that a five-minute play takes no real time.

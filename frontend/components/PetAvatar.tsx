@@ -38,7 +38,12 @@ export function PetAvatar({ pet, size, mood, isHero, previewUri }: Props): React
         crop={isHero ? 'body' : 'face'}
       />
       {photoUri && (
-        <Image source={photoUri} recyclingKey={photoUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={photoUri}
+          recyclingKey={photoUri}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

@@ -1,4 +1,3 @@
-
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import type { DatePickerProps } from '@/services/adapters/types';
