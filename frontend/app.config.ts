@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import packageJson from './package.json';
+
 const APPLICATION_ID = 'com.pouncer.app';
 const BRAND_COLOR = '#52AFDD';
 const DARK_BRAND_COLOR = '#17455D';
@@ -15,7 +17,7 @@ const config: ExpoConfig = {
   name: 'Pouncer',
   slug: 'pouncer',
   scheme: 'pouncer',
-  version: '1.0.0',
+  version: packageJson.version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
