@@ -14,6 +14,7 @@ import type { ColorName } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useDailyProgress } from '@/hooks/useHistory';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { Pet } from '@/lib/models';
 
@@ -24,6 +25,7 @@ const AVATAR_INSET = 20;
 export function PetHero({ pet }: { pet: Pet }): ReactElement {
   const navigation = useNavigation();
   const ringSize = useIsShortScreen() ? SHORT_SCREEN_RING_SIZE : RING_SIZE;
+  const isCompact = useIsCompact();
   const progress = useDailyProgress(pet).data;
   const goalFraction = (progress?.todayMin ?? 0) / pet.dailyGoalMin;
   const isGoalReached = goalFraction >= 1;
@@ -53,7 +55,11 @@ export function PetHero({ pet }: { pet: Pet }): ReactElement {
           text={`${progress?.todayMin ?? '–'} of ${pet.dailyGoalMin} min today`}
         />
         {streakDayCount > 1 && (
-          <Pill icon="flame" color="warning" text={`${streakDayCount}-day streak`} />
+          <Pill
+            icon="flame"
+            color="warning"
+            text={isCompact ? `${streakDayCount} days` : `${streakDayCount}-day streak`}
+          />
         )}
       </View>
     </>
