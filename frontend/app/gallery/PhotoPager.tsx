@@ -24,6 +24,11 @@ const FULL_RESOLUTION_PROPS: ImageProps =
     ? { contentFit: 'fill' }
     : { contentFit: 'contain', allowDownscaling: false };
 
+interface Size {
+  width: number;
+  height: number;
+}
+
 interface Props {
   photos: Photo[];
   /** Positions the pager only when it mounts. */
@@ -41,6 +46,9 @@ export function PhotoPager({
   onDismiss,
   ...galleryProps
 }: Props): ReactElement {
+  const windowSize = useWindowDimensions();
+  const [measuredSize, setMeasuredSize] = useState<Size>();
+
   const handleVerticalPull = useCallback(
     ({ translateY }: VerticalPullOptions) => {
       'worklet';
@@ -51,33 +59,35 @@ export function PhotoPager({
   );
 
   return (
-    <Gallery
-      {...galleryProps}
-      data={photos}
-      keyExtractor={(photo) => photo.id}
-      renderItem={(photo, index) => (
-        <View aria-hidden={index !== currentIndex}>
-          <PhotoPage photo={photo} />
-        </View>
-      )}
-      initialIndex={currentIndex}
-      gap={SPACING.lg}
-      maxScale={MAX_SCALE}
-      windowSize={MOUNTED_PHOTO_COUNT}
-      tapOnEdgeToItem={false}
-      onVerticalPull={handleVerticalPull}
-    />
+    <View style={styles.pager} onLayout={(event) => setMeasuredSize(event.nativeEvent.layout)}>
+      <Gallery
+        {...galleryProps}
+        data={photos}
+        keyExtractor={(photo) => photo.id}
+        renderItem={(photo, index) => (
+          <View aria-hidden={index !== currentIndex}>
+            <PhotoPage photo={photo} pagerSize={measuredSize ?? windowSize} />
+          </View>
+        )}
+        initialIndex={currentIndex}
+        gap={SPACING.lg}
+        maxScale={MAX_SCALE}
+        windowSize={MOUNTED_PHOTO_COUNT}
+        tapOnEdgeToItem={false}
+        onVerticalPull={handleVerticalPull}
+      />
+    </View>
   );
 }
 
 /** Shows the thumbnail until the original is on the phone. */
-function PhotoPage({ photo }: { photo: Photo }): ReactElement {
+function PhotoPage({ photo, pagerSize }: { photo: Photo; pagerSize: Size }): ReactElement {
   const description = usePhotoDescription(photo);
   const original = usePhotoSource(photo.id, 'original');
   const thumbnail = usePhotoSource(photo.id, 'thumbnail');
   // The view has the picture's proportions, so that panning stops at the picture's edges.
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
-  const size = fitContainer(aspectRatio, useWindowDimensions());
+  const size = fitContainer(aspectRatio, pagerSize);
 
   const uri = original.uri ?? thumbnail.uri;
   if (!uri) {
@@ -105,5 +115,6 @@ function PhotoPage({ photo }: { photo: Photo }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  pager: { flex: 1 },
   placeholder: { alignItems: 'center', justifyContent: 'center' },
 });
